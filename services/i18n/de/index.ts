@@ -1,0 +1,6 @@
+export { beds } from './beds';
+export { common } from './common';
+export { plan } from './plan';
+export { plants } from './plants';
+export { settings } from './settings';
+export { shape } from './shape';

@@ -1,0 +1,25 @@
+import { addDays as addDaysToDate } from 'date-fns/addDays';
+import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+import { parseISO } from 'date-fns/parseISO';
+
+/** A local calendar day as `YYYY-MM-DD`. Days compare and sort as plain strings. */
+export type Day = string;
+
+export const toDay = (date: Date): Day => formatISO(date, { representation: 'date' });
+
+/** The start of the day, in local time. */
+export const toDate = (day: Day): Date => parseISO(day);
+
+export const addDays = (day: Day, days: number): Day => toDay(addDaysToDate(toDate(day), days));
+
+export const addMonths = (day: Day, months: number): Day => toDay(addMonthsToDate(toDate(day), months));
+
+export const daysBetween = (from: Day, to: Day): number => differenceInCalendarDays(toDate(to), toDate(from));
+
+export const yearOf = (day: Day): number => Number(day.slice(0, 4));
+
+export const laterOf = (a: Day, b: Day): Day => (a > b ? a : b);
+
+export const earlierOf = (a: Day, b: Day): Day => (a < b ? a : b);

@@ -1,0 +1,20 @@
+import * as z from 'zod';
+
+import { daySchema, idSchema, polygonSchema } from './fields';
+
+export const SHAPE_TYPES = ['rect', 'L', 'U', 'free'] as const;
+export type ShapeType = (typeof SHAPE_TYPES)[number];
+
+/** The inside of a bed's walls, in centimetres. */
+export const outlineSchema = z.object({ shapeType: z.enum(SHAPE_TYPES), vertices: polygonSchema });
+export type Outline = z.infer<typeof outlineSchema>;
+
+export const bedSchema = outlineSchema.extend({
+  id: idSchema,
+  name: z.string().min(1),
+  /** An ISO date, with or without a time. */
+  createdAt: z.string().regex(/^\d{4}-\d{2}-\d{2}/),
+  /** Oldest first, each with the last day on which the bed had it. */
+  earlierOutlines: z.array(outlineSchema.extend({ lastDay: daySchema })).optional(),
+});
+export type Bed = z.infer<typeof bedSchema>;

@@ -1,0 +1,42 @@
+import { rotate } from '../geometry/angle';
+import { boxAround, boxCorners, boxHeight, boxWidth, unionOf, type Box } from '../geometry/box';
+import { circleFootprint, polygonFootprint, type Footprint } from '../geometry/footprint';
+import { add } from '../geometry/point';
+import type { Polygon } from '../geometry/polygon';
+import type { Planting } from '../model/planting';
+
+/** Centimetres along a planting's own axes: `width` along its rows, `depth` across them. */
+export interface Size {
+  readonly width: number;
+  readonly depth: number;
+}
+
+export function sizeOf({ polygon, spacing }: Planting): Size {
+  if (!polygon) return { width: spacing.inRow, depth: spacing.inRow };
+  const box = boxAround(polygon);
+  return { width: boxWidth(box), depth: boxHeight(box) };
+}
+
+/** An upright rectangle around the origin: the form in which an area is stored. */
+export const rectangleOf = ({ width, depth }: Size): Polygon =>
+  boxCorners({ minX: -width / 2, minY: -depth / 2, maxX: width / 2, maxY: depth / 2 });
+
+function measure(planting: Planting): Footprint {
+  const { center, polygon, rotationDeg, spacing } = planting;
+  if (!polygon) return circleFootprint(center, spacing.inRow / 2);
+  return polygonFootprint(
+    rectangleOf(sizeOf(planting)).map((corner) => add(center, rotate(corner, rotationDeg))),
+  );
+}
+
+// Plantings are never mutated, so each is measured once, however many rules and layers ask.
+const footprints = new WeakMap<Planting, Footprint>();
+
+export function footprintOf(planting: Planting): Footprint {
+  let footprint = footprints.get(planting);
+  if (!footprint) footprints.set(planting, (footprint = measure(planting)));
+  return footprint;
+}
+
+export const boundsOf = (plantings: readonly Planting[]): Box =>
+  unionOf(plantings.map((planting) => footprintOf(planting).box));

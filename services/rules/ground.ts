@@ -1,0 +1,50 @@
+import RBush from 'rbush';
+
+import type { Box } from '../geometry/box';
+import { liesInside, overlaps, shiftFootprint, type Footprint } from '../geometry/footprint';
+import { ORIGIN, type Point } from '../geometry/point';
+import type { Polygon } from '../geometry/polygon';
+import type { Planting } from '../model/planting';
+import { footprintOf } from './footprint';
+import { shareTime, type Span } from './span';
+
+export interface Occupant extends Box {
+  readonly planting: Planting;
+  readonly footprint: Footprint;
+}
+
+/** A bed's soil and the plantings on it, past and planned ones included, indexed by place. */
+export interface Ground {
+  readonly outline: Polygon;
+  /** The plantings whose bounding boxes meet `box`, whatever their dates. */
+  within(box: Box): Occupant[];
+}
+
+export function toOccupant(planting: Planting): Occupant {
+  const footprint = footprintOf(planting);
+  const { minX, minY, maxX, maxY } = footprint.box;
+  return { minX, minY, maxX, maxY, planting, footprint };
+}
+
+export function createGround(outline: Polygon, plantings: readonly Planting[]): Ground {
+  const index = new RBush<Occupant>().load(plantings.map(toOccupant));
+  return { outline, within: (box) => index.search(box) };
+}
+
+/** The same ground with some plantings lifted off it. It shares the index, so it costs nothing to make. */
+export const groundWithout = (ground: Ground, ids: ReadonlySet<string>): Ground => ({
+  outline: ground.outline,
+  within: (box) => ground.within(box).filter(({ planting }) => !ids.has(planting.id)),
+});
+
+/** The plantings near `box` that hold their ground at some time during `span`. */
+export const occupantsDuring = (ground: Ground, box: Box, span: Span): Occupant[] =>
+  ground.within(box).filter(({ planting }) => shareTime(planting, span));
+
+export const isFree = (ground: Ground, footprint: Footprint, span: Span): boolean =>
+  !occupantsDuring(ground, footprint.box, span).some((other) => overlaps(footprint, other.footprint)) &&
+  liesInside(footprint, ground.outline);
+
+/** Whether a group, moved as one by `offset`, stands on free soil. Its members are not compared with each other. */
+export const fitsAt = (ground: Ground, group: readonly Planting[], offset: Point = ORIGIN): boolean =>
+  group.every((planting) => isFree(ground, shiftFootprint(footprintOf(planting), offset), planting));
