@@ -18,9 +18,8 @@ import {
   roundLeaf,
   ruffledLeaf,
   turned,
+  type Shape,
 } from './shapes';
-
-const midLeaf = blend(outer, inner, 0.35);
 
 const FRUITS = [
   { center: polar(0.46, -18), radius: 0.16 },
@@ -32,13 +31,23 @@ const FRUITS = [
 
 const COMPOUND_LEAF = [pointedLeaf(0.48, 1, 0.34), ...opposite(0.48, 52, pointedLeaf(0, 0.46, 0.28))];
 
-const FROND = [rib(0.1, 0.96), fork(0.42, 0.17, 0.16), fork(0.6, 0.15, 0.14), fork(0.77, 0.11, 0.09)];
+const FROND = [
+  curve(at(0.1), [at(0.55, -0.08), at(0.96, 0.08)]),
+  branching(at(0.42, -0.025), 2, fork(0, 0.18, 0.16)),
+  branching(at(0.6, -0.012), 8, fork(0, 0.15, 0.14)),
+  branching(at(0.77, 0.02), 14, fork(0, 0.11, 0.1)),
+];
+
+const FRONDS = [0, 50, 104, 153, 207, 257, 309].map((degrees) => turned(degrees, ...FROND));
 
 const SPRIG_LEAF = blade(0, 0.25, 0.14);
 
 const TREFOIL_LEAFLET = roundLeaf(0, 0.44, 0.38);
 
-const POD = branching(at(0.26, -0.12), 26, blade(0, 0.7, 0.17, 0.12));
+const POD = curve(at(0.24, -0.06), [at(0.56, -0.04), at(0.78, 0.24)]);
+const SEEDS = [at(0.39, -0.034), at(0.535, 0.025), at(0.665, 0.116)].map((center) => disc(0.04, center));
+const onEachPod = (...shapes: Shape[]): Shape[] =>
+  [0, 105, 140, 245].flatMap((degrees) => turned(degrees, ...shapes));
 
 /** The full pictures, each from the ground up. */
 export const FORMS: Record<GrowthForm, readonly Layer[]> = {
@@ -76,9 +85,9 @@ export const FORMS: Record<GrowthForm, readonly Layer[]> = {
     edged(inner, ring(2, 120, roundLeaf(0, 0.64, 0.88))),
     edged(accent, [disc(0.41)]),
     lines(darker(accent, 0.2), 0.025, [
-      curve(polar(0.41, -70), polar(0.42, 30), polar(0.41, 140)),
-      curve(at(0.17, 0.04), at(0.04, -0.26), polar(0.41, 200)),
-      curve(at(-0.04, -0.13), at(-0.06, 0.1), polar(0.41, 160)),
+      curve(polar(0.41, -70), [polar(0.42, 30), polar(0.41, 140)]),
+      curve(at(0.17, 0.04), [at(0.04, -0.26), polar(0.41, 200)]),
+      curve(at(-0.04, -0.13), [at(-0.06, 0.1), polar(0.41, 160)]),
     ]),
   ],
   ribbed: [
@@ -89,8 +98,8 @@ export const FORMS: Record<GrowthForm, readonly Layer[]> = {
     edged(accent, [disc(0.18)]),
   ],
   feathery: [
-    lines(outer, 0.065, ring(4, 45, ...FROND)),
-    lines(inner, 0.065, ring(4, 0, ...FROND)),
+    lines(outer, 0.072, FRONDS.filter((_, index) => index % 2 === 1).flat()),
+    lines(inner, 0.072, FRONDS.filter((_, index) => index % 2 === 0).flat()),
     edged(accent, [disc(0.22)]),
     flat(darker(accent, 0.14), [disc(0.07)]),
   ],
@@ -146,13 +155,12 @@ export const FORMS: Record<GrowthForm, readonly Layer[]> = {
     flat(lighter(accent, 0.2), [disc(0.1)]),
   ],
   pods: [
-    edged(outer, ring(5, 0, pointedLeaf(0.3, 1, 0.62))),
-    lines(inner, 0.022, ring(5, 0, rib(0.3, 0.86), fork(0.58, 0.13, 0.15))),
-    edged(inner, ring(5, 36, pointedLeaf(0, 0.62, 0.36))),
-    edged(
-      accent,
-      [0, 112, 140, 245].flatMap((degrees) => turned(degrees, POD)),
-    ),
-    edged(midLeaf, ring(3, 10, pointedLeaf(0, 0.34, 0.26))),
+    edged(outer, ring(6, 0, pointedLeaf(0.36, 1, 0.56))),
+    lines(inner, 0.022, ring(6, 0, rib(0.3, 0.86), fork(0.6, 0.12, 0.13))),
+    edged(inner, ring(6, 30, pointedLeaf(0, 0.62, 0.34))),
+    lines(darker(outer), 0.19, onEachPod(POD)),
+    lines(accent, 0.15, onEachPod(POD)),
+    flat(darker(accent, 0.14), onEachPod(...SEEDS)),
+    edged(lighter(inner, 0.12), ring(3, 0, pointedLeaf(0, 0.32, 0.26))),
   ],
 };

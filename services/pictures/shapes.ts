@@ -25,7 +25,7 @@ export const disc = (radius: number, center = ORIGIN): Shape => ({ kind: 'disc',
 
 export const line = (start: Point, ...rest: Point[]): Shape => trace(start, ...rest.map((to): Step => [to]));
 
-export const curve = (start: Point, control: Point, to: Point): Shape => trace(start, [control, to]);
+export const curve = (start: Point, ...bends: [control: Point, to: Point][]): Shape => trace(start, ...bends);
 
 export const rib = (base: number, tip: number): Shape => line(at(base), at(tip));
 
@@ -94,27 +94,19 @@ export function ruffledLeaf(tip: number, spanDeg: number): Shape {
   );
 }
 
-function radialOutline(
-  count: number,
-  start: number,
-  stepFrom: (degrees: number, span: number) => Step,
-): Shape {
-  const span = 360 / count;
-  return trace(at(start), ...Array.from({ length: count }, (_, index) => stepFrom(index * span, span)));
-}
-
-/** One command a spike. The smaller `waist` is, the deeper the sides are hollowed. */
-export const star = (spikes: number, waist: number): Shape =>
-  radialOutline(spikes, 1, (from, span) => [polar(waist, from + span / 2), polar(1, from + span)]);
-
 /** One command a lobe, from notches at the radius `notch` out to the unit circle. */
-export const scallop = (lobes: number, notch: number): Shape =>
-  radialOutline(lobes, notch, (from, span) => {
-    const inset = span / 8;
-    // A cubic's midpoint lies a quarter of the way from its controls' midpoint to its ends' midpoint.
-    const control = (1 + polar(notch, span / 2).y / 4) / -polar(0.75, span / 2 - inset).y;
-    return [polar(control, from + inset), polar(control, from + span - inset), polar(notch, from + span)];
-  });
+export function scallop(lobes: number, notch: number): Shape {
+  const span = 360 / lobes;
+  const inset = span / 8;
+  // A cubic's midpoint lies a quarter of the way from its controls' midpoint to its ends' midpoint.
+  const control = (1 + polar(notch, span / 2).y / 4) / -polar(0.75, span / 2 - inset).y;
+  const lobe = (from: number): Step => [
+    polar(control, from + inset),
+    polar(control, from + span - inset),
+    polar(notch, from + span),
+  ];
+  return trace(at(notch), ...Array.from({ length: lobes }, (_, index) => lobe(index * span)));
+}
 
 function transformed(shape: Shape, degrees: number, size: number, offset: Point): Shape {
   const move = (point: Point): Point => add(rotate(scale(point, size), degrees), offset);

@@ -1,7 +1,7 @@
 import type { GrowthForm, Picture } from '../model/plant';
 import { FORMS } from './forms';
 import type { Layer } from './layers';
-import { SIMPLE_MARKS, tinyMark } from './marks';
+import { SIMPLE_MARKS, TINY_MARKS } from './marks';
 import { relativePath } from './path';
 
 export interface StampLayer {
@@ -20,7 +20,7 @@ const SIMPLE_MARK_FROM_PX = 5;
 
 function layersOf(form: GrowthForm, radiusPx: number): readonly Layer[] {
   if (radiusPx >= FULL_PICTURE_FROM_PX) return FORMS[form];
-  return radiusPx >= SIMPLE_MARK_FROM_PX ? SIMPLE_MARKS[form] : tinyMark(form);
+  return radiusPx >= SIMPLE_MARK_FROM_PX ? SIMPLE_MARKS[form] : TINY_MARKS[form];
 }
 
 /** A plant seen from above, bottom layer first. Rotation changes only the paths, so all turns share layers. */
