@@ -1,6 +1,7 @@
 import { ORIGIN, type Point } from './point';
 
-const QUARTER_TURNS: readonly Point[] = [
+/** Right, down, left, up. */
+export const AXES: readonly Point[] = [
   { x: 1, y: 0 },
   { x: 0, y: 1 },
   { x: -1, y: 0 },
@@ -16,7 +17,7 @@ export const signedDegrees = (degrees: number): number => 180 - normalizeDegrees
 /** The unit offset at a clockwise angle from the x axis. Quarter turns are exact, so flush stays flush. */
 export function direction(degrees: number): Point {
   const radians = (degrees * Math.PI) / 180;
-  return QUARTER_TURNS[normalizeDegrees(degrees) / 90] ?? { x: Math.cos(radians), y: Math.sin(radians) };
+  return AXES[normalizeDegrees(degrees) / 90] ?? { x: Math.cos(radians), y: Math.sin(radians) };
 }
 
 export const degreesOf = (offset: Point): number => (Math.atan2(offset.y, offset.x) * 180) / Math.PI;

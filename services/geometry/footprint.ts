@@ -63,7 +63,9 @@ export function signedDistance(footprint: Footprint, point: Point): number {
   return polygonContains(footprint.corners, point) ? -toOutline : toOutline;
 }
 
-function reachAlong(corners: Polygon, axis: Point): [min: number, max: number] {
+export type Extent = readonly [min: number, max: number];
+
+function reachAlong(corners: Polygon, axis: Point): Extent {
   let min = Infinity;
   let max = -Infinity;
   for (const corner of corners) {
@@ -72,6 +74,13 @@ function reachAlong(corners: Polygon, axis: Point): [min: number, max: number] {
     if (along > max) max = along;
   }
   return [min, max];
+}
+
+/** The shadow of a footprint on a unit axis. */
+export function extentAlong(footprint: Footprint, axis: Point): Extent {
+  if (footprint.kind === 'polygon') return reachAlong(footprint.corners, axis);
+  const along = dot(footprint.center, axis);
+  return [along - footprint.radius, along + footprint.radius];
 }
 
 function hasSeparatingEdge(own: Polygon, other: Polygon): boolean {

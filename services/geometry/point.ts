@@ -24,6 +24,9 @@ export const distance = (a: Point, b: Point): number => Math.sqrt((a.x - b.x) **
 export const midpoint = (a: Point, b: Point): Point => ({ x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 });
 
 /** The same direction with length one. A zero offset stays zero. */
-export const unit = (a: Point): Point => scale(a, 1 / (length(a) || 1));
+export function unit(a: Point): Point {
+  const size = length(a) || 1;
+  return { x: a.x / size, y: a.y / size };
+}
 
 export const mean = (points: readonly Point[]): Point => scale(points.reduce(add, ORIGIN), 1 / points.length);

@@ -1,4 +1,4 @@
-import { cross, type Point } from './point';
+import { cross, subtract, type Point } from './point';
 import type { Segment } from './segment';
 
 /** Corners in order, either way round. The last one joins the first. */
@@ -31,4 +31,21 @@ export function polygonContains(polygon: Polygon, { x, y }: Point): boolean {
     from = to;
   }
   return inside;
+}
+
+/** Clockwise on the screen. Points on one line give its two ends. */
+export function convexHull(points: readonly Point[]): Polygon {
+  if (points.length < 3) return points;
+  const sorted = [...points].sort((a, b) => a.x - b.x || a.y - b.y);
+  const halfOf = (run: readonly Point[]) => {
+    const half: Point[] = [];
+    for (const point of run) {
+      const turn = () =>
+        cross(subtract(cornerAt(half, -1), cornerAt(half, -2)), subtract(point, cornerAt(half, -1)));
+      while (half.length >= 2 && turn() <= 0) half.pop();
+      half.push(point);
+    }
+    return half.slice(0, -1);
+  };
+  return [...halfOf(sorted), ...halfOf(sorted.reverse())];
 }

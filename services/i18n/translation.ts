@@ -1,3 +1,5 @@
+import 'i18next';
+
 import type * as en from './en';
 
 type Texts<Source> = {

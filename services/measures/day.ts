@@ -23,3 +23,8 @@ export const yearOf = (day: Day): number => Number(day.slice(0, 4));
 export const laterOf = (a: Day, b: Day): Day => (a > b ? a : b);
 
 export const earlierOf = (a: Day, b: Day): Day => (a < b ? a : b);
+
+/** For days that have no year, since every day exists in it. */
+export const LEAP_YEAR = 2024;
+
+export const mostDaysIn = (month: number): number => new Date(LEAP_YEAR, month, 0).getDate();

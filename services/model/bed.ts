@@ -18,3 +18,10 @@ export const bedSchema = outlineSchema.extend({
   earlierOutlines: z.array(outlineSchema.extend({ lastDay: daySchema })).optional(),
 });
 export type Bed = z.infer<typeof bedSchema>;
+
+export const outlineOf = ({ shapeType, vertices }: Outline): Outline => ({ shapeType, vertices });
+
+export const sameOutline = (a: Outline, b: Outline): boolean =>
+  a.shapeType === b.shapeType &&
+  a.vertices.length === b.vertices.length &&
+  a.vertices.every(({ x, y }, index) => x === b.vertices[index]?.x && y === b.vertices[index].y);

@@ -6,7 +6,8 @@ import { plantingSchema } from './planting';
 
 /** How a bed's draft differs from what is saved. It is what Save applies, and what a killed app reopens on. */
 export const planChangesSchema = z.object({
-  bedId: idSchema,
+  /** The bed's id. */
+  id: idSchema,
   /** The new outline, if the bed was reshaped. */
   outline: outlineSchema.nullable(),
   /** New plantings, and new states of saved ones. */

@@ -75,5 +75,5 @@ export const plantSchema = z.object({
 export type Plant = z.infer<typeof plantSchema>;
 
 /** A custom plant is named in one language only, and shows that name in all of them. */
-export const plantName = (plant: Plant, language: Language): string =>
-  plant.names[language] || Object.values(plant.names).find(Boolean) || plant.id;
+export const plantName = (plant: Plant, language: Language): string | undefined =>
+  plant.names[language] || Object.values(plant.names).find(Boolean);

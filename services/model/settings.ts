@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
-import { UNIT_SYSTEMS } from '../measures/units';
 import { idSchema } from './fields';
+import { UNIT_SYSTEMS } from '../measures/units';
 
 export const LANGUAGES = ['en', 'de', 'es', 'fr'] as const;
 export type Language = (typeof LANGUAGES)[number];

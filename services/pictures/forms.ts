@@ -1,5 +1,3 @@
-import { add } from '../geometry/point';
-import type { GrowthForm } from '../model/plant';
 import { edged, flat, lines, type Layer } from './layers';
 import { accent, blend, darker, inner, lighter, outer, white } from './paint';
 import {
@@ -20,6 +18,8 @@ import {
   turned,
   type Shape,
 } from './shapes';
+import { add } from '../geometry/point';
+import type { GrowthForm } from '../model/plant';
 
 const FRUITS = [
   { center: polar(0.46, -18), radius: 0.16 },

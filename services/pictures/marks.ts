@@ -1,7 +1,7 @@
-import type { GrowthForm } from '../model/plant';
 import { flat, lines, type Layer } from './layers';
 import { accent, blend, inner, lighter, outer } from './paint';
 import { at, blade, curve, line, polar, rib, ring, scallop, turned } from './shapes';
+import type { GrowthForm } from '../model/plant';
 
 const leaves = lighter(blend(outer, inner, 0.2), 0.04);
 

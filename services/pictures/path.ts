@@ -1,6 +1,6 @@
+import type { Shape } from './shapes';
 import { direction } from '../geometry/angle';
 import { ORIGIN, type Point } from '../geometry/point';
-import type { Shape } from './shapes';
 
 const COMMAND_BY_POINT_COUNT = { 1: 'l', 2: 'q', 3: 'c' } as const;
 

@@ -1,6 +1,6 @@
+import type { Size } from './footprint';
 import { TOLERANCE_CM } from '../geometry/tolerance';
 import type { Planting, Spacing } from '../model/planting';
-import type { Size } from './footprint';
 
 /** Keeps a product of inch lengths, such as 23.999999999, from losing a plant. */
 const ROUNDING_ALLOWANCE = 1e-6;

@@ -1,9 +1,10 @@
 import { rotate } from '../geometry/angle';
 import { boxAround, boxCorners, boxHeight, boxWidth, unionOf, type Box } from '../geometry/box';
 import { circleFootprint, polygonFootprint, type Footprint } from '../geometry/footprint';
-import { add } from '../geometry/point';
+import { add, mean, type Point } from '../geometry/point';
 import type { Polygon } from '../geometry/polygon';
 import type { Planting } from '../model/planting';
+import { perObject } from '../perObject';
 
 /** Centimetres along a planting's own axes: `width` along its rows, `depth` across them. */
 export interface Size {
@@ -21,22 +22,22 @@ export function sizeOf({ polygon, spacing }: Planting): Size {
 export const rectangleOf = ({ width, depth }: Size): Polygon =>
   boxCorners({ minX: -width / 2, minY: -depth / 2, maxX: width / 2, maxY: depth / 2 });
 
-function measure(planting: Planting): Footprint {
+export const footprintOf = perObject((planting: Planting): Footprint => {
   const { center, polygon, rotationDeg, spacing } = planting;
   if (!polygon) return circleFootprint(center, spacing.inRow / 2);
   return polygonFootprint(
     rectangleOf(sizeOf(planting)).map((corner) => add(center, rotate(corner, rotationDeg))),
   );
-}
-
-// Plantings are never mutated, so each is measured once, however many rules and layers ask.
-const footprints = new WeakMap<Planting, Footprint>();
-
-export function footprintOf(planting: Planting): Footprint {
-  let footprint = footprints.get(planting);
-  if (!footprint) footprints.set(planting, (footprint = measure(planting)));
-  return footprint;
-}
+});
 
 export const boundsOf = (plantings: readonly Planting[]): Box =>
   unionOf(plantings.map((planting) => footprintOf(planting).box));
+
+/** The angle that all the plantings have, or null when they differ. */
+export function sharedAngle(plantings: readonly Planting[]): number | null {
+  const angle = plantings[0]?.rotationDeg ?? 0;
+  return plantings.every(({ rotationDeg }) => rotationDeg === angle) ? angle : null;
+}
+
+/** The point that a group turns about. */
+export const pivotOf = (plantings: readonly Planting[]): Point => mean(plantings.map(({ center }) => center));

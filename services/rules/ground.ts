@@ -1,12 +1,13 @@
 import RBush from 'rbush';
 
+import { idsOf } from '../collections';
+import { footprintOf } from './footprint';
+import { shareTime, type Span } from './span';
 import type { Box } from '../geometry/box';
 import { liesInside, overlaps, shiftFootprint, type Footprint } from '../geometry/footprint';
 import { ORIGIN, type Point } from '../geometry/point';
 import type { Polygon } from '../geometry/polygon';
 import type { Planting } from '../model/planting';
-import { footprintOf } from './footprint';
-import { shareTime, type Span } from './span';
 
 export interface Occupant extends Box {
   readonly planting: Planting;
@@ -36,6 +37,13 @@ export const groundWithout = (ground: Ground, ids: ReadonlySet<string>): Ground 
   outline: ground.outline,
   within: (box) => ground.within(box).filter(({ planting }) => !ids.has(planting.id)),
 });
+
+/** The same ground with a few plantings added or moved. */
+export function groundWith(ground: Ground, plantings: readonly Planting[]): Ground {
+  const rest = groundWithout(ground, idsOf(plantings));
+  const added = createGround(ground.outline, plantings);
+  return { outline: ground.outline, within: (box) => rest.within(box).concat(added.within(box)) };
+}
 
 /** The plantings near `box` that hold their ground at some time during `span`. */
 export const occupantsDuring = (ground: Ground, box: Box, span: Span): Occupant[] =>

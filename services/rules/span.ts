@@ -15,3 +15,14 @@ export const shareTime = (a: Span, b: Span): boolean => {
   const start = laterOf(a.plantedOn, b.plantedOn);
   return !isFinishedBy(a, start) && !isFinishedBy(b, start);
 };
+
+/** The largest number that hold their ground on any one day. */
+export function mostAtOnce(spans: readonly Span[]): number {
+  const starts = spans.map(({ plantedOn }) => plantedOn).sort();
+  const ends = spans.flatMap(({ finishedOn }) => finishedOn ?? []).sort();
+  let ended = 0;
+  return starts.reduce((most, day, index) => {
+    while (isFinishedBy({ plantedOn: day, finishedOn: ends[ended] ?? null }, day)) ended++;
+    return Math.max(most, index + 1 - ended);
+  }, 0);
+}

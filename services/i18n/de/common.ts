@@ -1,3 +1,53 @@
 import type { Translation } from '../translation';
 
-export const common: Translation['common'] = {};
+export const common: Translation['common'] = {
+  apply: 'Übernehmen',
+  back: 'Zurück',
+  cancel: 'Abbrechen',
+  clear: 'Entfernen',
+  close: 'Schließen',
+  delete: 'Löschen',
+  deleteNamed: '„{{name}}“ löschen?',
+  done: 'Fertig',
+  ok: 'OK',
+  retry: 'Erneut versuchen',
+  save: 'Speichern',
+  saved: 'Gespeichert',
+  undo: 'Rückgängig',
+  redo: 'Wiederholen',
+  fitToScreen: 'Ganzes Beet zeigen',
+  toBeds: 'Zu deinen Beeten',
+  unknownPlant: 'Unbekannte Pflanze',
+  plants_one: '{{count, number}} Pflanze',
+  plants_other: '{{count, number}} Pflanzen',
+  plantings_one: '{{count, number}} Pflanzung',
+  plantings_other: '{{count, number}} Pflanzungen',
+  harvests_one: '{{count, number}} Ernte',
+  harvests_other: '{{count, number}} Ernten',
+  unit: { ft: 'ft', in: 'in', feet: 'Fuß', inches: 'Zoll', fraction: 'Zollbruchteil' },
+  invalid: {
+    empty: 'Gib eine Zahl ein.',
+    notANumber: 'Das ist keine Zahl. Schreib zum Beispiel 12 oder 12,5.',
+    ambiguous:
+      'Das können Tausender oder Nachkommastellen sein. Lass das Trennzeichen weg oder nutze höchstens zwei Nachkommastellen.',
+    decimals: 'Nutze höchstens zwei Nachkommastellen.',
+    notWhole: 'Gib eine ganze Zahl ein.',
+    range: 'Gib einen Wert von {{min}} bis {{max}} ein.',
+    noName: 'Gib einen Namen ein.',
+    tooLong: 'Nutze höchstens {{max}} Zeichen.',
+  },
+  leave: {
+    title: 'Änderungen speichern?',
+    message: 'Wenn du sie verwirfst, gehen sie verloren.',
+    discard: 'Verwerfen',
+    stay: 'Weiter bearbeiten',
+  },
+  notFound: {
+    title: 'Hier wächst nichts',
+    message: 'Das Ziel dieses Links wurde gelöscht oder hat nie existiert.',
+  },
+  crash: {
+    title: 'Etwas ist schiefgelaufen',
+    message: 'Diese Ansicht ließ sich nicht anzeigen. Dein Garten ist unverändert.',
+  },
+};

@@ -1,1 +1,20 @@
-export const plants = {} as const;
+export const plants = {
+  choose: 'Choose a plant',
+  search: 'Search plants',
+  noMatch: 'No plant matches.',
+  clearSearch: 'Show all plants',
+  filter: { category: 'Category', sun: 'Sun', nutrientDemand: 'Feeding' },
+  trait: {
+    any: 'Any',
+    vegetable: 'Vegetable',
+    herb: 'Herb',
+    strawberry: 'Strawberry',
+    flower: 'Flower',
+    full: 'Full sun',
+    partial: 'Partial shade',
+    shade: 'Shade',
+    low: 'Light feeder',
+    medium: 'Medium feeder',
+    high: 'Heavy feeder',
+  },
+} as const;

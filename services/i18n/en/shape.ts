@@ -1,1 +1,29 @@
-export const shape = {} as const;
+export const shape = {
+  edit: 'Edit shape',
+  label: 'Shape',
+  type: { rect: 'Rectangle', L: 'L shape', U: 'U shape', free: 'Free' },
+  canvas: 'Outline of the bed, {{measures}}',
+  side: 'Side {{number}}: {{length}}',
+  insideLength: 'Inside length',
+  takeBack: 'Take back corner',
+  close: 'Close outline',
+  notClosed: 'The outline is not closed yet, so it cannot be saved.',
+  leftOut_one: '{{count, number}} planting no longer fits.',
+  leftOut_other: '{{count, number}} plantings no longer fit.',
+  fixOnPlan: 'Fix on the plan',
+  hint: {
+    edit: 'Tap a length to type it, or drag a corner.',
+    sketch: 'Tap each corner of your bed in turn.',
+    close: 'Tap the next corner, or the first one to finish.',
+    squareSide: 'The dashed side changes with it, so the corners stay square.',
+    freeSide: 'Its end corner moves, so the dashed side changes too.',
+  },
+  problem: {
+    tooFewCorners: 'A bed needs at least three corners.',
+    tooManyCorners: 'A bed can have at most {{corners}} corners.',
+    sideTooShort: 'That would make a side shorter than {{min}}.',
+    sideTooLong: 'That would make a side longer than {{max}}.',
+    foldsBack: 'The outline would fold back on one of its sides.',
+    crossesItself: 'The outline would cross itself.',
+  },
+} as const;

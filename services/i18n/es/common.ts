@@ -1,3 +1,52 @@
 import type { Translation } from '../translation';
 
-export const common: Translation['common'] = {};
+export const common: Translation['common'] = {
+  apply: 'Aplicar',
+  back: 'Atrás',
+  cancel: 'Cancelar',
+  clear: 'Quitar',
+  close: 'Cerrar',
+  delete: 'Eliminar',
+  deleteNamed: '¿Eliminar «{{name}}»?',
+  done: 'Listo',
+  ok: 'Aceptar',
+  retry: 'Reintentar',
+  save: 'Guardar',
+  saved: 'Guardado',
+  undo: 'Deshacer',
+  redo: 'Rehacer',
+  fitToScreen: 'Ajustar a la pantalla',
+  toBeds: 'Volver a tus bancales',
+  unknownPlant: 'Planta desconocida',
+  plants_one: '{{count, number}} planta',
+  plants_other: '{{count, number}} plantas',
+  plantings_one: '{{count, number}} cultivo',
+  plantings_other: '{{count, number}} cultivos',
+  harvests_one: '{{count, number}} cosecha',
+  harvests_other: '{{count, number}} cosechas',
+  unit: { ft: 'ft', in: 'in', feet: 'pies', inches: 'pulgadas', fraction: 'fracción de pulgada' },
+  invalid: {
+    empty: 'Escribe un número.',
+    notANumber: 'Eso no es un número. Escribe, por ejemplo, 12 o 12,5.',
+    ambiguous: 'Pueden ser miles o decimales. Quita el separador o usa dos decimales como máximo.',
+    decimals: 'Usa dos decimales como máximo.',
+    notWhole: 'Escribe un número entero.',
+    range: 'Escribe un valor entre {{min}} y {{max}}.',
+    noName: 'Escribe un nombre.',
+    tooLong: 'Usa {{max}} caracteres como máximo.',
+  },
+  leave: {
+    title: '¿Guardar los cambios?',
+    message: 'Si los descartas, se perderán.',
+    discard: 'Descartar',
+    stay: 'Seguir editando',
+  },
+  notFound: {
+    title: 'Aquí no crece nada',
+    message: 'El destino de este enlace se ha eliminado o nunca existió.',
+  },
+  crash: {
+    title: 'Algo ha salido mal',
+    message: 'No se ha podido mostrar esta pantalla. Tu huerto sigue igual.',
+  },
+};

@@ -1,3 +1,53 @@
 import type { Translation } from '../translation';
 
-export const common: Translation['common'] = {};
+export const common: Translation['common'] = {
+  apply: 'Appliquer',
+  back: 'Retour',
+  cancel: 'Annuler',
+  clear: 'Effacer',
+  close: 'Fermer',
+  delete: 'Supprimer',
+  deleteNamed: 'Supprimer « {{name}} » ?',
+  done: 'Terminé',
+  ok: 'OK',
+  retry: 'Réessayer',
+  save: 'Enregistrer',
+  saved: 'Enregistré',
+  undo: 'Annuler la modification',
+  redo: 'Rétablir',
+  fitToScreen: 'Ajuster à l’écran',
+  toBeds: 'Retour à vos bacs',
+  unknownPlant: 'Plante inconnue',
+  plants_one: '{{count, number}} plant',
+  plants_other: '{{count, number}} plants',
+  plantings_one: '{{count, number}} culture',
+  plantings_other: '{{count, number}} cultures',
+  harvests_one: '{{count, number}} récolte',
+  harvests_other: '{{count, number}} récoltes',
+  unit: { ft: 'pi', in: 'po', feet: 'pieds', inches: 'pouces', fraction: 'fraction de pouce' },
+  invalid: {
+    empty: 'Saisissez un nombre.',
+    notANumber: 'Ce n’est pas un nombre. Écrivez par exemple 12 ou 12,5.',
+    ambiguous:
+      'Il peut s’agir de milliers ou de décimales. Retirez le séparateur ou gardez deux décimales au plus.',
+    decimals: 'Gardez deux décimales au plus.',
+    notWhole: 'Saisissez un nombre entier.',
+    range: 'Saisissez une valeur entre {{min}} et {{max}}.',
+    noName: 'Saisissez un nom.',
+    tooLong: 'Ne dépassez pas {{max}} caractères.',
+  },
+  leave: {
+    title: 'Enregistrer les modifications ?',
+    message: 'Si vous les abandonnez, elles seront perdues.',
+    discard: 'Abandonner',
+    stay: 'Continuer à modifier',
+  },
+  notFound: {
+    title: 'Rien ne pousse ici',
+    message: 'La cible de ce lien a été supprimée ou n’a jamais existé.',
+  },
+  crash: {
+    title: 'Un problème est survenu',
+    message: 'Cet écran n’a pas pu s’afficher. Votre potager est intact.',
+  },
+};

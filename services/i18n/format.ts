@@ -1,0 +1,88 @@
+import type { TFunction } from 'i18next';
+
+import { signedDegrees } from '../geometry/angle';
+import { boxAround, boxHeight, boxWidth } from '../geometry/box';
+import { polygonArea, type Polygon } from '../geometry/polygon';
+import { LEAP_YEAR, toDate, type Day } from '../measures/day';
+import { FRACTIONS, toFeetAndInches } from '../measures/imperial';
+import { CM_PER_FOOT, type Units } from '../measures/units';
+import { plantName, type Plant } from '../model/plant';
+import type { Language, MonthDay } from '../model/settings';
+
+/** Intl's formatters are slow to build, and most screens need only a few. */
+function lazy<Value>(build: () => Value): () => Value {
+  let value: Value | undefined;
+  return () => (value ??= build());
+}
+
+/** Turns values into the text that the gardener reads, in their language and units. */
+export function createFormat(t: TFunction, language: Language, units: Units, locale: string = language) {
+  const numbers = (options: Intl.NumberFormatOptions) => lazy(() => new Intl.NumberFormat(locale, options));
+  const dates = (options: Intl.DateTimeFormatOptions) => lazy(() => new Intl.DateTimeFormat(locale, options));
+  const amounts = numbers({ maximumFractionDigits: 3 });
+  const areas = numbers({ minimumFractionDigits: 2, maximumFractionDigits: 2 });
+  // Ungrouped, since a field refuses `1,200` as ambiguous.
+  const editables = numbers({ maximumFractionDigits: 2, useGrouping: false });
+  const fullDays = dates({ day: 'numeric', month: 'short', year: 'numeric' });
+  const shortDays = dates({ day: 'numeric', month: 'short' });
+  const monthDays = dates({ day: 'numeric', month: 'long' });
+  const months = {
+    long: dates({ month: 'long' }),
+    short: dates({ month: 'short' }),
+    narrow: dates({ month: 'narrow' }),
+  };
+  const collator = lazy(() => new Intl.Collator(locale));
+
+  const centimetres = (cm: number) => editables().format(Math.round(cm * 10) / 10 || 0);
+
+  function length(cm: number): string {
+    if (units === 'metric') return `${centimetres(cm)} cm`;
+    const { feet, inches, eighths } = toFeetAndInches(Math.abs(cm));
+    const inchText = `${inches || ''}${FRACTIONS[eighths]}`;
+    const parts = [
+      feet && `${feet} ${t('common.unit.ft')}`,
+      inchText && `${inchText} ${t('common.unit.in')}`,
+    ];
+    const text = parts.filter(Boolean).join(' ');
+    return text ? `${cm < 0 ? '−' : ''}${text}` : `0 ${t('common.unit.in')}`;
+  }
+
+  const size = (width: number, depth: number) =>
+    `${units === 'metric' ? centimetres(width) : length(width)} × ${length(depth)}`;
+
+  const area = (squareCm: number) =>
+    units === 'metric'
+      ? `${areas().format(squareCm / 100 ** 2)} m²`
+      : `${areas().format(squareCm / CM_PER_FOOT ** 2)} ${t('common.unit.ft')}²`;
+
+  return {
+    t,
+    language,
+    units,
+    centimetres,
+    length,
+    size,
+    area,
+    /** Area and outer size, as in `2.00 m² · 200 × 100 cm`. */
+    outline(vertices: Polygon) {
+      const box = boxAround(vertices);
+      return `${area(polygonArea(vertices))} · ${size(boxWidth(box), boxHeight(box))}`;
+    },
+    number: (value: number) => amounts().format(value),
+    editable: (value: number) => editables().format(value),
+    angle: (degrees: number) => `${Math.round(signedDegrees(degrees))}°`.replace('-', '−'),
+    day: (day: Day) => fullDays().format(toDate(day)),
+    shortDay: (day: Day) => shortDays().format(toDate(day)),
+    monthDay: ({ month, day }: MonthDay) => monthDays().format(new Date(LEAP_YEAR, month - 1, day)),
+    month: (month: number, width: keyof typeof months) =>
+      months[width]().format(new Date(LEAP_YEAR, month - 1, 15)),
+    plant: (plant: Plant) => plantName(plant, language) ?? t('common.unknownPlant'),
+    spacing: ({ placement, spacingInRow, spacingBetweenRows }: Plant) =>
+      placement === 'single' ? length(spacingInRow) : size(spacingInRow, spacingBetweenRows),
+    /** `Lettuce × 3`, since plant names have no plurals. */
+    times: (name: string, count: number) => (count === 1 ? name : `${name} × ${amounts().format(count)}`),
+    compare: (a: string, b: string) => collator().compare(a, b),
+  };
+}
+
+export type Format = ReturnType<typeof createFormat>;

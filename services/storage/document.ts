@@ -1,0 +1,109 @@
+import * as z from 'zod';
+
+import type { Entries } from './keyValueStorage';
+import { parseJson } from './parseJson';
+
+export const FORMAT_VERSION = 1;
+
+/** Android writes a value over 2 MiB but cannot read it back. */
+const MAX_VALUE_BYTES = 512 * 1024;
+
+export const settingsDocumentSchema = z.looseObject({
+  version: z.literal(FORMAT_VERSION),
+  value: z.record(z.string(), z.unknown()),
+});
+
+export const listDocumentSchema = z.looseObject({
+  version: z.literal(FORMAT_VERSION),
+  // Records are checked one by one later, so that a bad one hides only itself.
+  items: z.custom<readonly unknown[]>(Array.isArray),
+});
+
+const headSchema = z.looseObject({ version: z.int(), parts: z.array(z.string()).optional() });
+
+export interface Document {
+  readonly version: number;
+  readonly items?: readonly unknown[];
+  readonly value?: Readonly<Record<string, unknown>>;
+}
+
+export class NewerFormatError extends Error {}
+
+export interface Reading {
+  /** Undefined when it is missing or damaged. */
+  readonly document: Document | undefined;
+  /** All the text that was found, of the document and of its parts. */
+  readonly found: Entries;
+  readonly partKeys: readonly string[];
+}
+
+export async function readDocument(
+  getItem: (key: string) => Promise<string | null>,
+  key: string,
+  schema: z.ZodType<Document>,
+): Promise<Reading> {
+  const found = new Map<string, string>();
+  async function read(name: string) {
+    const text = await getItem(name);
+    if (text !== null) found.set(name, text);
+    return text;
+  }
+
+  const head = parseJson(await read(key), headSchema);
+  if (head && head.version > FORMAT_VERSION) throw new NewerFormatError(key);
+  if (!head?.parts) return { document: schema.safeParse(head).data, found, partKeys: [] };
+
+  const { parts: partKeys, ...rest } = head;
+  const parts = [];
+  for (const partKey of partKeys) parts.push(parseJson(await read(partKey), listDocumentSchema)?.items);
+  const items = parts.includes(undefined) ? undefined : parts.flat();
+  return { document: schema.safeParse({ ...rest, items }).data, found, partKeys };
+}
+
+/** At least the size in UTF-8, which needs up to three bytes for each unit outside ASCII. */
+const bytesOf = (text: string) => text.length + 2 * text.replace(/[ -~]+/g, '').length;
+
+const partText = (items: readonly string[]) => `{"version":${FORMAT_VERSION},"items":[${items.join(',')}]}`;
+
+function splitItems(items: readonly unknown[]): string[] {
+  const room = MAX_VALUE_BYTES - partText([]).length;
+  const parts: string[][] = [];
+  let used = Infinity;
+  for (const item of items) {
+    const text = JSON.stringify(item);
+    const bytes = bytesOf(text) + ','.length;
+    if (used + bytes > room) {
+      parts.push([]);
+      used = 0;
+    }
+    parts.at(-1)?.push(text);
+    used += bytes;
+  }
+  return parts.map(partText);
+}
+
+export interface Encoding {
+  /** The document in one piece, whatever its size. */
+  readonly whole: string;
+  /** What goes under the document's own key: the whole, or the list of its parts. */
+  readonly head: string;
+  readonly parts: Entries;
+}
+
+/** New parts avoid `takenKeys`, so the stored document stays whole until its head is replaced. */
+export function encodeDocument(key: string, document: Document, takenKeys: readonly string[]): Encoding {
+  const whole = JSON.stringify(document);
+  const { items, ...rest } = document;
+  const parts = new Map<string, string>();
+  const isSmall = whole.length <= MAX_VALUE_BYTES && bytesOf(whole) <= MAX_VALUE_BYTES;
+  if (!items || isSmall) return { whole, head: whole, parts };
+
+  let number = 0;
+  for (const text of splitItems(items)) {
+    let partKey;
+    do partKey = `${key}.part.${number++}`;
+    while (takenKeys.includes(partKey));
+    parts.set(partKey, text);
+  }
+  return { whole, head: JSON.stringify({ ...rest, parts: [...parts.keys()] }), parts };
+}
