@@ -1,0 +1,19 @@
+import { File, Paths } from 'expo-file-system';
+
+import type { KeyValueStorage } from '../storage/keyValueStorage';
+
+const fileOf = (key: string) => new File(Paths.document, 'spare', `${key}.json`);
+
+/** Files, because AsyncStorage on Android deletes its whole database after a failed open. */
+export const spareStorage: KeyValueStorage = {
+  async getItem(key) {
+    const file = fileOf(key);
+    return file.exists ? file.text() : null;
+  },
+  async setItem(key, value) {
+    const file = fileOf(key);
+    file.create({ intermediates: true, overwrite: true });
+    file.write(value);
+  },
+  removeItem: async (key) => fileOf(key).delete(),
+};

@@ -1,0 +1,113 @@
+import { plantsOfArea } from './areaPlants';
+import { visibleBox, type Camera, type View } from '../canvas/camera';
+import type { Catalogue } from '../catalogue/catalogue';
+import { groupBy } from '../collections';
+import { PLAN_COLORS, type Ink } from './ink';
+import { footprintsPath, moveTo, segmentsPath } from './paths';
+import { stripesInPolygon } from './stripes';
+import { direction } from '../geometry/angle';
+import { boxesMeet } from '../geometry/box';
+import { add, scale, type Point } from '../geometry/point';
+import { cornerAt } from '../geometry/polygon';
+import type { Category, Picture, Plant } from '../model/plant';
+import type { Planting } from '../model/planting';
+import { perObject } from '../perObject';
+import { stampOf, type StampLayer } from '../pictures/stamp';
+import { footprintOf } from '../rules/footprint';
+
+/** With more plants of one kind than this on the screen, they are drawn as simple marks at any size. */
+const CROWD = 160;
+const MIN_ROW_PX = 3.5;
+const MIN_FOOTPRINT_PX = 16;
+
+/** Stands for a custom plant wherever there is no room for its photo or icon. */
+const CATEGORY_PICTURES: Record<Category, Picture> = {
+  vegetable: { form: 'rosette', colors: ['#4C9A4A', '#7FBF5F', '#C5E39A'] },
+  herb: { form: 'pairs', colors: ['#4F9467', '#7DBB8A', '#C2E5BE'] },
+  strawberry: { form: 'trefoil', colors: ['#3E8543', '#62A94F', '#E8384A'] },
+  flower: { form: 'bloom', colors: ['#4C9A4A', '#E9A6D0', '#F5C531'] },
+};
+
+const pictureOf = (plant: Plant): Picture => plant.picture ?? CATEGORY_PICTURES[plant.category];
+
+const stampsAt = perObject((_: Camera) => new Map<string, readonly StampLayer[]>());
+
+export function inView(plantings: readonly Planting[], view: View): Planting[] {
+  const visible = visibleBox(view);
+  return plantings.filter((planting) => boxesMeet(footprintOf(planting).box, visible));
+}
+
+function drawRows(area: Planting, picture: Picture, view: View): Ink[] {
+  const footprint = footprintOf(area);
+  if (footprint.kind !== 'polygon') return [];
+  const { pxPerCm } = view.camera;
+  const spacingCm = Math.max(area.spacing.betweenRows, MIN_ROW_PX / pxPerCm);
+  const anchor = add(cornerAt(footprint.corners, 0), scale(direction(area.rotationDeg + 90), spacingCm / 2));
+  const rows = stripesInPolygon(footprint.corners, {
+    degrees: area.rotationDeg,
+    spacingCm,
+    anchor,
+    visible: visibleBox(view),
+  });
+  const strokeWidth = 0.55 * Math.max(area.spacing.inRow * pxPerCm, MIN_ROW_PX);
+  return [
+    {
+      id: `rows ${area.id}`,
+      d: segmentsPath(view.camera, rows),
+      stroke: picture.colors[1],
+      strokeWidth,
+      isSharp: true,
+    },
+  ];
+}
+
+/** Plantings of one plant at one spacing. They share a path for each layer of their picture. */
+function drawAlike(
+  id: string,
+  alike: readonly [Planting, ...Planting[]],
+  picture: Picture,
+  view: View,
+): Ink[] {
+  const { camera } = view;
+  const spotsOf = (planting: Planting): Point[] | null =>
+    planting.polygon ? plantsOfArea(planting, view) : [planting.center];
+  const placed = alike.map((planting) => ({ planting, spots: spotsOf(planting) }));
+  const isCrowded = placed.reduce((sum, { spots }) => sum + (spots?.length ?? 0), 0) > CROWD;
+  const radiusPx = (alike[0].spacing.inRow / 2) * camera.pxPerCm;
+
+  const layers: Ink[] = [];
+  for (const [degrees, turned] of groupBy(placed, ({ planting }) => planting.rotationDeg)) {
+    const key = `${id} ${degrees} ${isCrowded} ${picture.form}`;
+    const stamp = stampsAt(camera).get(key) ?? stampOf(picture, radiusPx, degrees, isCrowded);
+    stampsAt(camera).set(key, stamp);
+    const moves = turned.flatMap(({ spots }) => spots ?? []).map((spot) => moveTo(camera, spot));
+    stamp.forEach(({ path, ...paint }, index) => {
+      const d = (layers[index]?.d ?? '') + [...moves, ''].join(path);
+      layers[index] = { id: `${id} ${index}`, d, ...paint };
+    });
+  }
+  return [
+    ...layers,
+    ...placed.flatMap(({ planting, spots }) => (spots ? [] : drawRows(planting, picture, view))),
+  ];
+}
+
+export function drawPlantings(plantings: readonly Planting[], catalogue: Catalogue, view: View): Ink[] {
+  const { camera } = view;
+  const shown = inView(plantings, view);
+  const roomy = shown.filter(
+    ({ polygon, spacing }) => polygon || spacing.inRow * camera.pxPerCm >= MIN_FOOTPRINT_PX,
+  );
+  const kinds = groupBy(shown, ({ plantId, spacing }) => `${plantId} ${spacing.inRow}`);
+  return [
+    {
+      id: 'footprints',
+      d: footprintsPath(camera, roomy.map(footprintOf), -0.5),
+      fill: PLAN_COLORS.footprint,
+      stroke: PLAN_COLORS.footprintEdge,
+    },
+    ...[...kinds].flatMap(([id, alike]) =>
+      drawAlike(id, alike, pictureOf(catalogue.get(alike[0].plantId)), view),
+    ),
+  ];
+}

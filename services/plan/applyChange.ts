@@ -1,0 +1,44 @@
+import { idsOf } from '../collections';
+import { MAX_PLANTINGS } from '../model/limits';
+import { mostAtOnce } from '../rules/span';
+import { recordStep } from '../undo';
+import { changesBetween, isEmpty, type Draft } from './draft';
+import { selectedOf } from './selectors';
+import { SELECT_TOOL, snapshotOf, type Change, type Notice, type PlanState } from './state';
+
+function overfills(before: Draft, after: Draft): boolean {
+  if (after.plantings.length <= MAX_PLANTINGS) return false;
+  return mostAtOnce(after.plantings) > Math.max(MAX_PLANTINGS, mostAtOnce(before.plantings));
+}
+
+/** Nothing stays selected that is not shown, and no tool stays open that has nothing to work on. */
+export function tidyState(state: PlanState): PlanState {
+  const selected = selectedOf(state);
+  const needsSelection = state.tool.name === 'nudge' || state.tool.name === 'repeat';
+  return {
+    ...state,
+    selection: selected.length === state.selection.size ? state.selection : idsOf(selected),
+    tool: needsSelection && !selected.length ? SELECT_TOOL : state.tool,
+  };
+}
+
+/**
+ * The rules that hold for every command, so that none has to remember them: it closes the open sheet, it keeps
+ * to the bed's limit, and it is one undo step if it changed the draft, unless it only continues the last one.
+ */
+export function applyChange(
+  state: PlanState,
+  change: Change,
+  continuesStep: boolean,
+): { next: PlanState; notice?: Notice } {
+  const { notice, reveal, ...fields } = change;
+  const next = { ...state, sheet: null, ...fields };
+  const isEdit = fields.draft && !fields.undoStack;
+  if (!isEdit) return { next: tidyState(next), notice };
+
+  if (overfills(state.draft, next.draft)) return { next: state, notice: 'tooManyPlantings' };
+  if (isEmpty(changesBetween(state.draft, next.draft)))
+    return { next: tidyState({ ...next, draft: state.draft }), notice };
+  const undoStack = continuesStep ? state.undoStack : recordStep(state.undoStack, snapshotOf(state));
+  return { next: tidyState({ ...next, undoStack }), notice };
+}

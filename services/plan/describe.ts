@@ -1,0 +1,89 @@
+import { groupBy, unique } from '../collections';
+import type { Format } from '../i18n/format';
+import type { Planting } from '../model/planting';
+import { isRound } from '../placement/rows';
+import { totalCount } from '../rules/count';
+import { tooBroadFor, type Misfit } from '../rules/fit';
+import { sharedAngle } from '../rules/footprint';
+import { positionOf } from './commands/move';
+import { selectionBoxOf } from './handles';
+import { misfitsOf, selectedOf } from './selectors';
+import type { PlanState } from './state';
+
+const MAX_NAMES = 3;
+
+type Plan = Pick<PlanState, 'catalogue'>;
+
+const listOf = (names: readonly string[]) =>
+  [...names.slice(0, MAX_NAMES), ...(names.length > MAX_NAMES ? ['…'] : [])].join(', ');
+
+/** `Lettuce × 3`, or `Tomato, Basil × 2`. */
+export function nameOf(format: Format, { catalogue }: Plan, plantings: readonly Planting[]): string {
+  const kinds = [...groupBy(plantings, ({ plantId }) => plantId)];
+  if (kinds.length > 2) return format.t('common.plantings', { count: plantings.length });
+  return kinds
+    .map(([plantId, alike]) => format.times(format.plant(catalogue.get(plantId)), totalCount(alike)))
+    .join(', ');
+}
+
+export function sizeText(format: Format, plantings: readonly Planting[]): string {
+  const { width, depth } = selectionBoxOf(plantings);
+  return isRound(plantings) ? format.length(width) : format.size(width, depth);
+}
+
+export function positionText(
+  { t, length }: Format,
+  state: Pick<PlanState, 'draft'>,
+  plantings: readonly Planting[],
+): string {
+  const { x, y } = positionOf(plantings, state);
+  return t('plan.position.text', { left: length(x), top: length(y) });
+}
+
+function reasonFor(format: Format, state: PlanState, misfits: readonly Misfit[]): string {
+  const { t, length } = format;
+  const plantOf = ({ plantId }: Planting) => format.plant(state.catalogue.get(plantId));
+  for (const { planting } of misfits) {
+    const sizes = tooBroadFor(state.draft.outline.vertices, planting);
+    if (sizes) return t('plan.misfit.tooBroad', { needs: length(sizes.needsCm), has: length(sizes.hasCm) });
+  }
+  const names = listOf(unique(misfits.flatMap(({ overlapped }) => overlapped).map(plantOf)));
+  const crossesEdge = misfits.some((misfit) => misfit.crossesEdge);
+  if (!names) return t('plan.misfit.crossesEdge');
+  return t(crossesEdge ? 'plan.misfit.both' : 'plan.misfit.overlaps', { names });
+}
+
+const selectedMisfits = (state: PlanState) =>
+  misfitsOf(state).filter(({ planting }) => state.selection.has(planting.id));
+
+/** Why Save is off: about the selection if that is at fault, and else about the newest offender. */
+export function misfitText(format: Format, state: PlanState): string | undefined {
+  const all = misfitsOf(state);
+  const ofSelection = selectedMisfits(state);
+  if (ofSelection.length) return reasonFor(format, state, ofSelection);
+  const last = all.at(-1);
+  const reason = last && `${nameOf(format, state, [last.planting])}: ${reasonFor(format, state, [last])}`;
+  return reason && `${format.t('plan.misfit.count', { count: all.length })} ${reason}`;
+}
+
+/** `90 × 30 cm · 0° · fits` */
+export function selectionSummary(format: Format, state: PlanState): string {
+  const selected = selectedOf(state);
+  if (!selected.length) return '';
+  const angle = sharedAngle(selected);
+  const fit = format.t(selectedMisfits(state).length ? 'plan.doesNotFit' : 'plan.fits');
+  return [sizeText(format, selected), ...(angle === null ? [] : [format.angle(angle)]), fit].join(' · ');
+}
+
+/** What a screen reader hears after an edit: what is selected, where it is, and whether it fits. */
+export function spokenResult(format: Format, state: PlanState): string {
+  const selected = selectedOf(state);
+  const about = selected.length
+    ? [
+        nameOf(format, state, selected),
+        positionText(format, state, selected),
+        selectionSummary(format, state),
+      ]
+    : [format.t('plan.select.none')];
+  return [...about, misfitText(format, state)].filter(Boolean).join('. ');
+}

@@ -1,0 +1,126 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import { createCanvas, openView, previewOf, type Canvas } from '../canvas/canvas';
+import { findBed } from '../garden/beds';
+import type { GardenStore } from '../garden/gardenStore';
+import { dropDraft, keepDraft, savePlan } from '../garden/plans';
+import { boxAround } from '../geometry/box';
+import type { Day } from '../measures/day';
+import { sameOutline, type Bed } from '../model/bed';
+import type { Planting } from '../model/planting';
+import { boundsOf } from '../rules/footprint';
+import { NO_STEPS } from '../undo';
+import { applyChange, tidyState } from './applyChange';
+import { paste } from './commands/duplicate';
+import { withChanges } from './draft';
+import type { Preview } from './preview';
+import { canSave, changesOf, hasChanges, selectedOf } from './selectors';
+import { NO_SELECTION, SELECT_TOOL, type Command, type Notice, type PlanState } from './state';
+import { rebase, savedPlanOf, surroundingsOf } from './surroundings';
+import { commandForDrop, commandForTap, dragFrom } from './touches';
+
+export interface PlanEditorServices {
+  readonly garden: GardenStore;
+  readonly today: StoreApi<Day>;
+  readonly clipboard: StoreApi<{ plantings: readonly Planting[] }>;
+  readonly newId: () => string;
+  readonly notify: (notice: Notice) => void;
+}
+
+export interface PlanEditor {
+  readonly store: StoreApi<PlanState>;
+  readonly canvas: Canvas<Preview>;
+  /** Commands that come with the same `hold`, such as the repeats of a held key, make one undo step. */
+  run(command: Command, hold?: object): void;
+  copy(): void;
+  paste(hold?: object): void;
+  /** Resolves to whether the plan reached the device. It does nothing while something does not fit. */
+  save(): Promise<boolean>;
+  discard(): void;
+  dispose(): void;
+}
+
+function openingState(bed: Bed, { garden, today, newId }: PlanEditorServices): PlanState {
+  const stored = garden.store.getState().garden;
+  const saved = savedPlanOf(stored, bed);
+  const kept = stored.drafts.find(({ id }) => id === bed.id);
+  return {
+    ...surroundingsOf(stored, bed, today.getState()),
+    newId,
+    saved,
+    draft: kept ? withChanges(saved, kept) : saved,
+    selection: NO_SELECTION,
+    trail: null,
+    undoStack: NO_STEPS,
+    tool: SELECT_TOOL,
+    sheet: null,
+    chosenDate: null,
+  };
+}
+
+export function createPlanEditor(bed: Bed, services: PlanEditorServices): PlanEditor {
+  const { garden, today, clipboard, notify } = services;
+  const store = createStore(() => openingState(bed, services));
+  const { getState, setState } = store;
+  let lastHold: object | undefined;
+
+  const canvas: Canvas<Preview> = createCanvas({
+    content: () => boxAround(getState().draft.outline.vertices),
+    grab: (press) => dragFrom(getState(), openView(canvas.store.getState()), press),
+    drop: (preview) => run(commandForDrop(preview)),
+    tap(press) {
+      const command = commandForTap(getState(), openView(canvas.store.getState()), press);
+      if (command) run(command);
+    },
+  });
+
+  function run(command: Command, hold?: object) {
+    // A drag works from the state that it started on, and its drop would silently take a command back.
+    if (previewOf(canvas.store.getState())) return;
+    const before = getState();
+    const change = command(before);
+    const { next, notice } = applyChange(before, change, hold !== undefined && hold === lastHold);
+    setState(next);
+    if (notice) notify(notice);
+    if (change.reveal && next.selection.size) canvas.reveal(boundsOf(selectedOf(next)));
+    if (next.draft === before.draft) return;
+    lastHold = hold;
+    void garden.apply(hasChanges(next) ? keepDraft({ id: bed.id, ...changesOf(next) }) : dropDraft(bed.id));
+  }
+
+  const subscriptions = [
+    today.subscribe((day) => setState(tidyState({ ...getState(), today: day }))),
+    garden.store.subscribe(({ garden: now }, { garden: before }) => {
+      const current = findBed(now, bed.id);
+      if (!current || now === before) return;
+      const isPlanSame = now.plantings === before.plantings && now.beds === before.beds;
+      const state = isPlanSame ? getState() : rebase(getState(), savedPlanOf(now, current));
+      setState(tidyState({ ...state, ...surroundingsOf(now, current, state.today) }));
+    }),
+    store.subscribe((now, before) => {
+      if (!sameOutline(now.draft.outline, before.draft.outline)) canvas.fit();
+    }),
+  ];
+
+  return {
+    store,
+    canvas,
+    run,
+    copy() {
+      if (!getState().selection.size) return;
+      clipboard.setState({ plantings: selectedOf(getState()) });
+      run(() => ({ notice: 'copied' }));
+    },
+    paste: (hold) => run(paste(clipboard.getState().plantings), hold),
+    async save() {
+      canvas.interrupt();
+      const state = getState();
+      if (!canSave(state)) return false;
+      const changes = { id: bed.id, ...changesOf(state) };
+      setState({ saved: state.draft });
+      return garden.apply(savePlan(changes, state.today));
+    },
+    discard: () => run(({ saved }) => ({ draft: saved })),
+    dispose: () => subscriptions.forEach((unsubscribe) => unsubscribe()),
+  };
+}

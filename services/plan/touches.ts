@@ -1,0 +1,53 @@
+import type { View } from '../canvas/camera';
+import type { Drag, Press } from '../canvas/surface';
+import { SNAP_REACH_PX } from '../canvas/thresholds';
+import { idsOf } from '../collections';
+import { length } from '../geometry/point';
+import { MAX_COPIES } from '../model/limits';
+import { putCopies } from './commands/duplicate';
+import { placeAt } from './commands/place';
+import { put } from './commands/put';
+import { clearSelection, select, toggleSelected } from './commands/select';
+import { boxDrag, moveDrag, resizeDrag, rotateDrag } from './drags';
+import { copyAll } from './edits';
+import { handleAt, isOnSelection, plantingAt } from './hitTest';
+import type { Preview } from './preview';
+import { originOf, selectedOf } from './selectors';
+import type { Command, PlanState } from './state';
+
+const isGathering = ({ tool }: PlanState, { shift }: Press) => tool.name === 'multiSelect' || shift;
+
+export function commandForTap(state: PlanState, view: View, press: Press): Command | null {
+  if (handleAt(state, view, press)) return null;
+  if (state.tool.name === 'place')
+    return placeAt(state.tool.plantId, press.point, SNAP_REACH_PX / press.pxPerCm);
+
+  const planting = plantingAt(state, press);
+  if (isGathering(state, press)) return planting ? toggleSelected(planting.id) : null;
+  return planting ? select(idsOf([planting])) : clearSelection;
+}
+
+export function dragFrom(state: PlanState, view: View, press: Press): Drag<Preview> | null {
+  const selected = selectedOf(state);
+  const handle = handleAt(state, view, press);
+  if (handle?.kind === 'rotate') return rotateDrag(state, selected, press);
+  if (handle && selected[0]) return resizeDrag(state, selected[0], handle.side, press);
+
+  // The selection comes first, so that a small plant can be dragged out from between its neighbours.
+  const planting = plantingAt(state, press);
+  const group = isOnSelection(state, press) ? selected : null;
+  if (!group && isGathering(state, press)) return boxDrag(state, press);
+  const grabbed = group ?? (planting && [planting]);
+  return grabbed ? moveDrag(state, press.alt ? copyAll(grabbed, originOf(state)) : grabbed, press) : null;
+}
+
+export const commandForDrop =
+  (preview: Preview): Command =>
+  (state) => {
+    if (preview.kind === 'box') return { selection: new Set([...state.selection, ...idsOf(preview.caught)]) };
+    if (preview.kind !== 'move' || !preview.isCopy) return put(state, preview.plantings);
+
+    const { sources, offset, misfits } = preview;
+    if (sources.length > MAX_COPIES) return { notice: 'tooManyCopies' };
+    return length(offset) ? putCopies(state, sources, offset, misfits.length ? null : offset) : {};
+  };
