@@ -1,0 +1,1 @@
+export { EditShapeScreen as default } from '@/components/shape/EditShapeScreen';

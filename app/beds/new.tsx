@@ -1,0 +1,1 @@
+export { NewBedScreen as default } from '@/components/shape/NewBedScreen';

@@ -1,0 +1,63 @@
+import { memo } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useShallow } from 'zustand/react/shallow';
+
+import { PlantPicture } from '@/components/plants/PlantPicture';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
+import { RADIUS } from '@/components/ui/theme';
+import { Touchable } from '@/components/ui/Touchable';
+import { useFormat } from '@/contexts/format';
+import { usePlanEditor } from '@/contexts/planEditor';
+import { usePlan } from '@/hooks/usePlan';
+import type { Plant } from '@/services/model/plant';
+import { openSheet } from '@/services/plan/commands/modes';
+import { arm } from '@/services/plan/commands/place';
+import { shortlistOf } from '@/services/plan/shortlist';
+
+const Shortcut = memo(function Shortcut({ plant }: { readonly plant: Plant }) {
+  const format = useFormat();
+  const { run } = usePlanEditor();
+  const name = format.plant(plant);
+  return (
+    <Touchable
+      label={format.t('plan.place.plant', { name })}
+      style={styles.shortcut}
+      onPress={() => run(arm(plant.id))}
+    >
+      <PlantPicture plant={plant} />
+      <Text variant="tiny" numberOfLines={1}>
+        {name}
+      </Text>
+    </Touchable>
+  );
+});
+
+export function AddPanel() {
+  const { t } = useFormat();
+  const { run } = usePlanEditor();
+  const plants = usePlan(useShallow(shortlistOf));
+  return (
+    <View style={styles.panel}>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+        {plants.map((plant) => (
+          <Shortcut key={plant.id} plant={plant} />
+        ))}
+      </ScrollView>
+      <Button icon="plus" label={t('plan.add')} onPress={() => run(openSheet({ name: 'picker' }))} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: 10, paddingHorizontal: 4, paddingBottom: 4 },
+  shortcut: {
+    alignItems: 'center',
+    gap: 3,
+    minWidth: 64,
+    maxWidth: 150,
+    paddingHorizontal: 6,
+    paddingTop: 2,
+    borderRadius: RADIUS.field,
+  },
+});

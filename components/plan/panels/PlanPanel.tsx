@@ -1,0 +1,45 @@
+import { Banner } from '@/components/ui/Banner';
+import { useFormat } from '@/contexts/format';
+import { usePlanEditor } from '@/contexts/planEditor';
+import { usePlan } from '@/hooks/usePlan';
+import { makeItFit } from '@/services/plan/commands/makeItFit';
+import { misfitText } from '@/services/plan/describe';
+
+import { AddPanel } from './AddPanel';
+import { GatherPanel } from './GatherPanel';
+import { NudgePanel } from './NudgePanel';
+import { PlacePanel } from './PlacePanel';
+import { RepeatPanel } from './RepeatPanel';
+import { SelectionPanel } from './SelectionPanel';
+
+function MisfitBanner() {
+  const format = useFormat();
+  const { run } = usePlanEditor();
+  const text = usePlan((state) => misfitText(format, state));
+  return text ? (
+    <Banner
+      tone="danger"
+      text={text}
+      action={{ label: format.t('plan.makeItFit'), onPress: () => run(makeItFit) }}
+    />
+  ) : null;
+}
+
+function ToolPanel() {
+  const tool = usePlan((state) => state.tool);
+  const hasSelection = usePlan(({ selection }) => selection.size > 0);
+  if (tool.name === 'place') return <PlacePanel plantId={tool.plantId} />;
+  if (tool.name === 'repeat') return <RepeatPanel options={tool.options} />;
+  if (tool.name === 'nudge') return <NudgePanel />;
+  if (hasSelection) return <SelectionPanel />;
+  return tool.name === 'multiSelect' ? <GatherPanel /> : <AddPanel />;
+}
+
+export function PlanPanel() {
+  return (
+    <>
+      <MisfitBanner />
+      <ToolPanel />
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import { memo } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { UndoButtons } from '@/components/canvas/UndoButtons';
+import { Choice } from '@/components/ui/Choice';
+import { BAR_TEXT_SCALE, MaxTextScale } from '@/components/ui/Text';
+import { GUTTER } from '@/components/ui/theme';
+import { useFormat } from '@/contexts/format';
+import { useShapeEditor } from '@/contexts/shapeEditor';
+import { useShape } from '@/hooks/useShape';
+import { SHAPE_TYPES } from '@/services/model/bed';
+import { chooseShape, redo, undo } from '@/services/outline/shapeState';
+
+export const TemplateChoice = memo(function TemplateChoice() {
+  const { t, units } = useFormat();
+  const { run } = useShapeEditor();
+  const shapeType = useShape(({ outline }) => outline.shapeType);
+  return (
+    <MaxTextScale value={BAR_TEXT_SCALE}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.strip}
+        contentContainerStyle={styles.inset}
+      >
+        <Choice
+          hidesLabel
+          label={t('shape.label')}
+          options={SHAPE_TYPES}
+          value={shapeType}
+          textOf={(type) => t(`shape.type.${type}`)}
+          onChange={(type) => run(chooseShape(type, units))}
+        />
+      </ScrollView>
+    </MaxTextScale>
+  );
+});
+
+export const ShapeTools = memo(function ShapeTools() {
+  const { run } = useShapeEditor();
+  return (
+    <UndoButtons
+      stack={useShape((state) => state.undoStack)}
+      onUndo={() => run(undo)}
+      onRedo={() => run(redo)}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0 },
+  inset: { paddingHorizontal: GUTTER },
+});

@@ -1,0 +1,43 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+
+import { Button } from '@/components/ui/Button';
+import { LengthField } from '@/components/ui/LengthField';
+import { Text } from '@/components/ui/Text';
+import { useFormat } from '@/contexts/format';
+import { useShapeEditor } from '@/contexts/shapeEditor';
+import { sideForm } from '@/services/forms/bed';
+import { lengthText } from '@/services/forms/length';
+import { typeSide } from '@/services/outline/shapeState';
+
+interface Props {
+  readonly index: number;
+  readonly lengthCm: number;
+  readonly isFree: boolean;
+}
+
+export function SideForm({ index, lengthCm, isFree }: Props) {
+  const format = useFormat();
+  const { t } = format;
+  const { run } = useShapeEditor();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(sideForm(format, lengthCm)),
+    defaultValues: { length: lengthText(format, lengthCm) },
+  });
+  const apply = handleSubmit(({ length }) => run(typeSide(index, length)));
+  return (
+    <>
+      <LengthField
+        control={control}
+        name="length"
+        label={t('shape.insideLength')}
+        autoFocus
+        action={<Button label={t('common.apply')} onPress={apply} />}
+        onSubmit={apply}
+      />
+      <Text variant="caption" color="muted">
+        {t(isFree ? 'shape.hint.freeSide' : 'shape.hint.squareSide')}
+      </Text>
+    </>
+  );
+}

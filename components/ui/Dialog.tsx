@@ -1,0 +1,57 @@
+import type { PropsWithChildren } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { useFormat } from '@/contexts/format';
+
+import { Button, type ButtonProps } from './Button';
+import { Entrance } from './Entrance';
+import { useOverlay } from './Overlay';
+import { Text } from './Text';
+import { RADIUS, themedStyles } from './theme';
+
+interface Props extends PropsWithChildren {
+  readonly title: string;
+  readonly message?: string;
+  /** The main one comes last. */
+  readonly actions: readonly ButtonProps[];
+  readonly cancelLabel?: string;
+}
+
+export function Dialog({ title, message, actions, cancelLabel, children }: Props) {
+  const { t } = useFormat();
+  const { titleId, close } = useOverlay();
+  const styles = useStyles();
+  return (
+    <Entrance style={styles.dialog}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+        <Text id={titleId} variant="title" heading={2}>
+          {title}
+        </Text>
+        {message && <Text color="muted">{message}</Text>}
+        {children}
+        <View style={actions.length > 1 ? styles.stacked : styles.inLine}>
+          <Button look="plain" label={cancelLabel ?? t('common.cancel')} onPress={close} />
+          {actions.map((action) => (
+            <Button key={action.label} {...action} />
+          ))}
+        </View>
+      </ScrollView>
+    </Entrance>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  dialog: {
+    alignSelf: 'center',
+    width: '90%',
+    maxWidth: 420,
+    maxHeight: '90%',
+    marginVertical: 'auto',
+    borderRadius: RADIUS.panel,
+    backgroundColor: colors.card,
+    overflow: 'hidden',
+  },
+  body: { gap: 12, padding: 22 },
+  inLine: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 8, marginTop: 6 },
+  stacked: { flexDirection: 'column-reverse', gap: 8, marginTop: 6 },
+}));

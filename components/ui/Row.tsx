@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { layout, RADIUS, type ColorName } from './theme';
+import { Touchable, type TouchableProps } from './Touchable';
+
+export interface RowProps extends Omit<TouchableProps, 'label'> {
+  readonly title: string;
+  readonly detail?: string;
+  /** Marks the detail as a value that a press lets one change. */
+  readonly isEditable?: boolean;
+  readonly icon?: IconName;
+  readonly color?: ColorName;
+  readonly leading?: ReactNode;
+  readonly trailing?: ReactNode;
+}
+
+/** One line of a list or a menu. Without `onPress` it is only read. */
+export function Row({ title, detail, isEditable, icon, color, leading, trailing, style, ...rest }: RowProps) {
+  const content = (
+    <>
+      {leading}
+      {icon && <Icon name={icon} color={color} />}
+      <View style={layout.fill}>
+        <Text variant="strong" color={color}>
+          {title}
+        </Text>
+        {!!detail && (
+          <Text
+            variant="caption"
+            color={isEditable ? 'primary' : 'muted'}
+            style={isEditable && styles.editable}
+          >
+            {detail}
+          </Text>
+        )}
+      </View>
+      {trailing}
+    </>
+  );
+  if (!rest.onPress) return <View style={[styles.row, style]}>{content}</View>;
+  return (
+    <Touchable
+      label={detail ? `${title}, ${detail}` : title}
+      style={[styles.row, rest.disabled && styles.disabled, style]}
+      {...rest}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 14,
+    minHeight: 52,
+    paddingVertical: 7,
+    borderRadius: RADIUS.field,
+  },
+  editable: { textDecorationLine: 'underline', textDecorationStyle: 'dotted' },
+  disabled: { opacity: 0.4 },
+});

@@ -1,0 +1,5 @@
+import type { Runtime } from '@/services/runtime/createRuntime';
+
+import { requiredContext } from './requiredContext';
+
+export const [RuntimeContext, useRuntime] = requiredContext<Runtime>('Runtime');
