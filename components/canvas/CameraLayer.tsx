@@ -1,9 +1,10 @@
-import { useLayoutEffect, type PropsWithChildren } from 'react';
+import type { PropsWithChildren } from 'react';
 import { Platform, View, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { layout } from '@/components/ui/theme';
 import type { CameraOf } from '@/hooks/useDrawnView';
+import { useFollowed } from '@/hooks/useFollowed';
 import type { Camera } from '@/services/canvas/camera';
 import type { Canvas } from '@/services/canvas/canvas';
 
@@ -26,17 +27,7 @@ interface Props<Preview> extends PropsWithChildren {
  * so a redraw never shows a frame in the wrong place.
  */
 export function CameraLayer<Preview>({ canvas, cameraOf, drawn, children }: Props<Preview>) {
-  const live = useSharedValue(drawn);
-  useLayoutEffect(() => {
-    let last: Camera | undefined;
-    function follow() {
-      const camera = cameraOf(canvas.store.getState());
-      if (camera !== last) live.set((last = camera));
-    }
-    follow();
-    return canvas.store.subscribe(follow);
-  }, [canvas, cameraOf, live]);
-
+  const live = useFollowed(canvas.store, cameraOf);
   const applyLive = useAnimatedStyle(() => {
     const { left, top, pxPerCm } = live.get();
     return { transform: [{ translateX: left }, { translateY: top }, { scale: pxPerCm }] };

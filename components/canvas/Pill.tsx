@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BAR_TEXT_SCALE, Text, type TextVariant } from '@/components/ui/Text';
@@ -27,12 +28,13 @@ interface Props {
   readonly variant: TextVariant;
   readonly ground: string;
   readonly ink?: string;
+  readonly testID?: string;
 }
 
 /** A label over a canvas. It is real text, since SVG text ignores the system's text size. */
-export function Pill({ text, variant, ground, ink = PLAN_COLORS.onBadge }: Props) {
+export const Pill = memo(function Pill({ text, variant, ground, ink = PLAN_COLORS.onBadge, testID }: Props) {
   return (
-    <View style={styles.room}>
+    <View testID={testID} style={styles.room}>
       <Text
         variant={variant}
         numberOfLines={1}
@@ -42,7 +44,7 @@ export function Pill({ text, variant, ground, ink = PLAN_COLORS.onBadge }: Props
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   // A label's width is only estimated, so it is given room to be wider.

@@ -1,16 +1,20 @@
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { Text } from '@/components/ui/Text';
 import { RADIUS, themedStyles } from '@/components/ui/theme';
 import { useFormat } from '@/contexts/format';
-import type { Canvas } from '@/services/canvas/canvas';
+import { useSampled } from '@/hooks/useSampled';
+import type { Canvas, CanvasState } from '@/services/canvas/canvas';
 import { scaleBarCm } from '@/services/drawing/bed';
+
+const zoomOf = ({ camera }: CanvasState<unknown>) => camera.pxPerCm;
+
+const isAtRest = (_: unknown, { gesture }: CanvasState<unknown>) => gesture.name === 'idle';
 
 export function ScaleBar({ canvas }: { readonly canvas: Canvas<unknown> }) {
   const { length, units } = useFormat();
   const styles = useStyles();
-  const pxPerCm = useStore(canvas.store, ({ camera }) => camera.pxPerCm);
+  const pxPerCm = useSampled(canvas.store, zoomOf, isAtRest);
   const cm = scaleBarCm(pxPerCm, units);
   return (
     <View aria-hidden style={styles.scale}>

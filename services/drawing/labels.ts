@@ -35,7 +35,7 @@ function placesFor(planting: Planting, label: Extent, view: View, mustBeNamed: b
   const half = (boxHeight(shown) * view.camera.pxPerCm) / 2;
 
   const onRim = Math.max(half - 0.7 * label.height, label.height * 0.75);
-  const isRoomy = half >= 0.8 * label.height && boxWidth(shown) * view.camera.pxPerCm >= label.width;
+  const isRoomy = half >= label.height / 2 && boxWidth(shown) * view.camera.pxPerCm >= label.width;
   const isRoomyArea = planting.shape === 'polygon' && isRoomy;
   const outside = [1, 2, 3, 4, 5].flatMap((step) =>
     [1, -1].map((sign) => sign * (half + (step - 0.3) * label.height)),

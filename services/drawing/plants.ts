@@ -1,5 +1,7 @@
+import { shallow } from 'zustand/vanilla/shallow';
+
 import { plantsOfArea } from './areaPlants';
-import { visibleBox, type Camera, type View } from '../canvas/camera';
+import { visibleBox, type View } from '../canvas/camera';
 import type { Catalogue } from '../catalogue/catalogue';
 import { groupBy } from '../collections';
 import { PLAN_COLORS, type Ink } from './ink';
@@ -12,7 +14,7 @@ import { cornerAt } from '../geometry/polygon';
 import type { Category, Picture, Plant } from '../model/plant';
 import type { Planting } from '../model/planting';
 import { perObject } from '../perObject';
-import { stampOf, type StampLayer } from '../pictures/stamp';
+import { stampOf } from '../pictures/stamp';
 import { footprintOf } from '../rules/footprint';
 
 /** With more plants of one kind than this on the screen, they are drawn as simple marks at any size. */
@@ -30,7 +32,8 @@ const CATEGORY_PICTURES: Record<Category, Picture> = {
 
 const pictureOf = (plant: Plant): Picture => plant.picture ?? CATEGORY_PICTURES[plant.category];
 
-const stampsAt = perObject((_: Camera) => new Map<string, readonly StampLayer[]>());
+/** What was last drawn of each kind in a view. An edit touches few kinds, and the rest keep their very paths. */
+const drawnIn = perObject((_: View) => new Map<string, { inputs: unknown[]; inks: Ink[] }>());
 
 export function inView(plantings: readonly Planting[], view: View): Planting[] {
   const visible = visibleBox(view);
@@ -77,9 +80,7 @@ function drawAlike(
 
   const layers: Ink[] = [];
   for (const [degrees, turned] of groupBy(placed, ({ planting }) => planting.rotationDeg)) {
-    const key = `${id} ${degrees} ${isCrowded} ${picture.form}`;
-    const stamp = stampsAt(camera).get(key) ?? stampOf(picture, radiusPx, degrees, isCrowded);
-    stampsAt(camera).set(key, stamp);
+    const stamp = stampOf(picture, radiusPx, degrees, isCrowded);
     const moves = turned.flatMap(({ spots }) => spots ?? []).map((spot) => moveTo(camera, spot));
     stamp.forEach(({ path, ...paint }, index) => {
       const d = (layers[index]?.d ?? '') + [...moves, ''].join(path);
@@ -99,6 +100,14 @@ export function drawPlantings(plantings: readonly Planting[], catalogue: Catalog
     ({ polygon, spacing }) => polygon || spacing.inRow * camera.pxPerCm >= MIN_FOOTPRINT_PX,
   );
   const kinds = groupBy(shown, ({ plantId, spacing }) => `${plantId} ${spacing.inRow}`);
+  const plants = [...kinds].flatMap(([id, alike]) => {
+    const picture = pictureOf(catalogue.get(alike[0].plantId));
+    const inputs = [picture, ...alike];
+    const last = drawnIn(view).get(id);
+    const inks = last && shallow(last.inputs, inputs) ? last.inks : drawAlike(id, alike, picture, view);
+    drawnIn(view).set(id, { inputs, inks });
+    return inks;
+  });
   return [
     {
       id: 'footprints',
@@ -106,8 +115,6 @@ export function drawPlantings(plantings: readonly Planting[], catalogue: Catalog
       fill: PLAN_COLORS.footprint,
       stroke: PLAN_COLORS.footprintEdge,
     },
-    ...[...kinds].flatMap(([id, alike]) =>
-      drawAlike(id, alike, pictureOf(catalogue.get(alike[0].plantId)), view),
-    ),
+    ...plants,
   ];
 }

@@ -1,5 +1,5 @@
-import { add, distance, dot, scale, subtract, unit, type Point } from './point';
-import { closestOnSegment, intersectSegments, segmentLength, type Segment } from './segment';
+import { add, distance, scale, subtract, unit, type Point } from './point';
+import { closestOnSegment, intersectSegments, type Segment } from './segment';
 import { TOLERANCE_CM } from './tolerance';
 
 interface Circle {
@@ -16,27 +16,37 @@ export function closestOnCurve(point: Point, curve: Curve): Point {
   return add(curve.center, scale(outward, curve.radius));
 }
 
-const eitherSide = (middle: Point, along: Point, squaredReach: number): Point[] =>
-  [1, -1].map((sign) => add(middle, scale(along, sign * Math.sqrt(Math.max(0, squaredReach)))));
+const halfChord = (radius: number, toChord: number) =>
+  Math.sqrt(Math.max(0, radius * radius - toChord * toChord));
+
+// A search for free soil intersects thousands of curves, so these two work on bare numbers.
 
 function intersectCircles(a: Circle, b: Circle): Point[] {
   const apart = distance(a.center, b.center);
   if (apart > a.radius + b.radius + TOLERANCE_CM || apart <= Math.abs(a.radius - b.radius) + 1e-9) return [];
-  const towards = unit(subtract(b.center, a.center));
-  const toChord = (a.radius ** 2 - b.radius ** 2 + apart ** 2) / (2 * apart);
-  const alongChord = { x: -towards.y, y: towards.x };
-  return eitherSide(add(a.center, scale(towards, toChord)), alongChord, a.radius ** 2 - toChord ** 2);
+  const cos = (b.center.x - a.center.x) / apart;
+  const sin = (b.center.y - a.center.y) / apart;
+  const toChord = (a.radius * a.radius - b.radius * b.radius + apart * apart) / (2 * apart);
+  const half = halfChord(a.radius, toChord);
+  const x = a.center.x + cos * toChord;
+  const y = a.center.y + sin * toChord;
+  return [
+    { x: x - sin * half, y: y + cos * half },
+    { x: x + sin * half, y: y - cos * half },
+  ];
 }
 
-function intersectSegmentAndCircle(segment: Segment, { center, radius }: Circle): Point[] {
-  const along = unit(subtract(segment.to, segment.from));
-  const positionOf = (point: Point) => dot(subtract(point, segment.from), along);
-  const foot = add(segment.from, scale(along, positionOf(center)));
-  const apart = distance(foot, center);
-  if (apart > radius + TOLERANCE_CM) return [];
-  return eitherSide(foot, along, radius ** 2 - apart ** 2).filter(
-    (point) => positionOf(point) >= 0 && positionOf(point) <= segmentLength(segment),
-  );
+function intersectSegmentAndCircle({ from, to }: Segment, { center, radius }: Circle): Point[] {
+  const size = distance(from, to);
+  const cos = (to.x - from.x) / size;
+  const sin = (to.y - from.y) / size;
+  const toChord = (center.y - from.y) * cos - (center.x - from.x) * sin;
+  if (!size || Math.abs(toChord) > radius + TOLERANCE_CM) return [];
+  const middle = (center.x - from.x) * cos + (center.y - from.y) * sin;
+  const half = halfChord(radius, toChord);
+  return [middle + half, middle - half]
+    .filter((along) => along >= 0 && along <= size)
+    .map((along) => ({ x: from.x + cos * along, y: from.y + sin * along }));
 }
 
 /** Curves that only graze each other, within the tolerance, meet too. */

@@ -59,7 +59,7 @@ export function closestOnOutline(footprint: Footprint, point: Point): Point {
 /** The distance from a point to a footprint's outline: negative inside it. */
 export function signedDistance(footprint: Footprint, point: Point): number {
   if (footprint.kind === 'circle') return distance(footprint.center, point) - footprint.radius;
-  const toOutline = distance(point, closestOnOutline(footprint, point));
+  const toOutline = Math.min(...edgesOf(footprint.corners).map((edge) => distanceToSegment(point, edge)));
   return polygonContains(footprint.corners, point) ? -toOutline : toOutline;
 }
 

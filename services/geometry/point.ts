@@ -19,7 +19,11 @@ export const cross = (a: Point, b: Point): number => a.x * b.y - a.y * b.x;
 
 export const length = (a: Point): number => Math.sqrt(a.x * a.x + a.y * a.y);
 
-export const distance = (a: Point, b: Point): number => Math.sqrt((a.x - b.x) ** 2 + (a.y - b.y) ** 2);
+export function distance(a: Point, b: Point): number {
+  const x = a.x - b.x;
+  const y = a.y - b.y;
+  return Math.sqrt(x * x + y * y);
+}
 
 export const midpoint = (a: Point, b: Point): Point => ({ x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 });
 

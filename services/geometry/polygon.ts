@@ -1,3 +1,4 @@
+import { perObject } from '../perObject';
 import { cross, subtract, type Point } from './point';
 import type { Segment } from './segment';
 
@@ -12,8 +13,9 @@ export function cornerAt(polygon: Polygon, index: number): Point {
 }
 
 /** Edge `i` runs from corner `i` to the next. */
-export const edgesOf = (polygon: Polygon): Segment[] =>
-  polygon.map((from, index) => ({ from, to: cornerAt(polygon, index + 1) }));
+export const edgesOf = perObject((polygon: Polygon): readonly Segment[] =>
+  polygon.map((from, index) => ({ from, to: cornerAt(polygon, index + 1) })),
+);
 
 /** The shoelace formula. Positive when the corners run clockwise on the screen. */
 export const signedArea = (polygon: Polygon): number =>

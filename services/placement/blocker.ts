@@ -52,7 +52,8 @@ export function blockerOf(footprint: Footprint, obstacle: Obstacle): Blocker {
 
 export function blocks({ hull, edges, radius, box }: Blocker, offset: Point): boolean {
   if (offset.x < box.minX || offset.x > box.maxX || offset.y < box.minY || offset.y > box.maxY) return false;
-  const toHull = edges.reduce((least, edge) => Math.min(least, distanceToSegment(offset, edge)), Infinity);
+  let toHull = Infinity;
+  for (const edge of edges) toHull = Math.min(toHull, distanceToSegment(offset, edge));
   const isInHull = hull.length > 2 && polygonContains(hull, offset);
   return (isInHull ? -toHull : toHull) < radius - TOLERANCE_CM;
 }

@@ -43,28 +43,30 @@ export function nearestFit(
 ): Point | null {
   const met = new Set<string>();
   const blockers: Blocker[] = [];
-  let candidates = [wanted];
+  let candidates = [{ offset: wanted, away: 0 }];
 
   function learn(blocker: Blocker) {
+    candidates = candidates.filter(({ offset }) => !blocks(blocker, offset));
     const near = blockers.filter(({ box }) => boxesMeet(box, blocker.box));
     const consider = (offset: Point) => {
-      if (distance(offset, wanted) > reach || near.some((other) => blocks(other, offset))) return;
-      candidates.push(offset);
+      const away = distance(offset, wanted);
+      if (away > reach || blocks(blocker, offset) || near.some((other) => blocks(other, offset))) return;
+      candidates.push({ offset, away });
     };
     for (const curve of blocker.rim) {
       consider(closestOnCurve(wanted, curve));
       for (const other of near)
         for (const otherCurve of other.rim) intersectCurves(curve, otherCurve).forEach(consider);
     }
-    candidates = candidates.filter((offset) => !blocks(blocker, offset));
+
     blockers.push(blocker);
   }
 
   for (;;) {
-    const nearest = minBy(candidates, (offset) => distance(offset, wanted));
+    const nearest = minBy(candidates, ({ away }) => away);
     if (!nearest) return null;
-    const obstruction = findObstruction(ground, group, nearest);
-    if (!obstruction) return nearest;
+    const obstruction = findObstruction(ground, group, nearest.offset);
+    if (!obstruction) return nearest.offset;
 
     candidates.splice(candidates.indexOf(nearest), 1);
     if (met.has(obstruction.key)) continue;

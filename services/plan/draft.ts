@@ -22,7 +22,7 @@ export function sameSpot(a: Planting, b: Planting): boolean {
   return a.rotationDeg === b.rotationDeg && errors.every((error) => Math.abs(error) < ROUNDING_ERROR_CM);
 }
 
-const samePlanting = (a: Planting, b: Planting | undefined) =>
+export const samePlanting = (a: Planting, b: Planting | undefined) =>
   a === b || (a.plantedOn === b?.plantedOn && a.finishedOn === b.finishedOn && sameSpot(a, b));
 
 export function changesBetween(before: Draft, after: Draft): DraftChanges {

@@ -21,6 +21,7 @@ import { snapOffset } from '../placement/snap';
 import { findMisfits } from '../rules/fit';
 import { boundsOf, footprintOf, pivotOf, sharedAngle, sizeOf } from '../rules/footprint';
 import { groundWithout, type Ground } from '../rules/ground';
+import { onwardsFrom } from '../rules/span';
 
 /** A gap narrower than this would read as zero. */
 const SMALLEST_SHOWN_GAP_CM = 0.2;
@@ -48,7 +49,7 @@ export function moveDrag(state: PlanState, sources: readonly Planting[], press: 
   const { ground, holdAs } = lift(state, sources);
   // Guides and distances refer only to what is on the screen and shares the bed with the group.
   const plantedOn = sources.map((source) => source.plantedOn).reduce(laterOf, plantingDateOf(state));
-  const span = { plantedOn, finishedOn: null };
+  const span = onwardsFrom(plantedOn);
   const body = { center: boxCenter(boundsOf(sources)), tapes: tapesAround(sources.map(footprintOf)), span };
   const stepCm = FINE_STEP_CM[state.units];
 
@@ -57,12 +58,15 @@ export function moveDrag(state: PlanState, sources: readonly Planting[], press: 
     const { offset, magnets } = state.isSnapping
       ? snapOffset({ ground, group: sources, body, wanted, stepCm, reach: SNAP_REACH_PX / pxPerCm })
       : { offset: wanted, magnets: [] };
+    const lifted = holdAs(moveAll(sources, offset));
+    // On top of another planting, the gaps to yet others mean nothing.
+    const tapes = lifted.misfits.some(({ overlapped }) => overlapped.length) ? [] : body.tapes;
     const clearances = nearestGaps(
-      body.tapes.flatMap((tape) => measureClearance(ground, shiftTape(tape, offset), span) ?? []),
+      tapes.flatMap((tape) => measureClearance(ground, shiftTape(tape, offset), span) ?? []),
     );
     return {
       kind: 'move',
-      ...holdAs(moveAll(sources, offset)),
+      ...lifted,
       sources,
       isCopy: !!press.alt,
       offset,

@@ -5,10 +5,13 @@ import { AXES, direction, rotate } from '../geometry/angle';
 import { boxAt, boxContains, boxesMeet, growBox } from '../geometry/box';
 import { add, distance, type Point } from '../geometry/point';
 import { clamp } from '../geometry/scalar';
+import type { Day } from '../measures/day';
 import type { Planting } from '../model/planting';
 import { perObject } from '../perObject';
 import { groupExtent } from '../placement/pitch';
 import { boundsOf, sharedAngle, type Size } from '../rules/footprint';
+import { isTaken, type Ground } from '../rules/ground';
+import { onwardsFrom } from '../rules/span';
 
 /** The rectangle around a selection, turned with it. */
 export interface SelectionBox extends Size {
@@ -37,7 +40,7 @@ export const selectionBoxOf = perObject((group: readonly Planting[]): SelectionB
 });
 
 /** Where a selection's handles are, both to draw them and to tell which one was touched. */
-export function handlesOf(group: readonly Planting[], view: View): Handle[] {
+export function handlesOf(group: readonly Planting[], view: View, ground: Ground, day: Day): Handle[] {
   if (!boxesMeet(boundsOf(group), visibleBox(view))) return [];
   const { center, width, depth, rotationDeg } = selectionBoxOf(group);
   const cmPerPx = 1 / view.camera.pxPerCm;
@@ -56,7 +59,9 @@ export function handlesOf(group: readonly Planting[], view: View): Handle[] {
 
   const gapPx = isOneArea ? ROTATE_PAST_RESIZE_GAP_PX : ROTATE_GAP_PX;
   const inReach = growBox(visibleBox(view), -SCREEN_EDGE_PX * cmPerPx);
-  const side = ROTATE_SIDES.find((each) => boxContains(inReach, boxAt(outside(each, gapPx))));
+  const reachable = ROTATE_SIDES.filter((each) => boxContains(inReach, boxAt(outside(each, gapPx))));
+  const side =
+    reachable.find((each) => !isTaken(ground, outside(each, gapPx), onwardsFrom(day))) ?? reachable[0];
   const toReach = ({ x, y }: Point) => ({
     x: clamp(x, inReach.minX, inReach.maxX),
     y: clamp(y, inReach.minY, inReach.maxY),

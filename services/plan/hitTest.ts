@@ -1,5 +1,5 @@
 import { handlesOf, type Handle } from './handles';
-import { groundOf, selectedOf, shownOf } from './selectors';
+import { groundOf, plantingDateOf, selectedOf, shownOf } from './selectors';
 import type { PlanState } from './state';
 import type { View } from '../canvas/camera';
 import type { Touch } from '../canvas/surface';
@@ -44,7 +44,9 @@ export const showsHandles = ({ tool }: PlanState): boolean =>
   tool.name !== 'place' && tool.name !== 'multiSelect';
 
 export function handleAt(state: PlanState, view: View, touch: Touch): Handle | undefined {
-  const handles = showsHandles(state) ? handlesOf(selectedOf(state), view) : [];
+  const handles = showsHandles(state)
+    ? handlesOf(selectedOf(state), view, groundOf(state), plantingDateOf(state))
+    : [];
   const handle = minBy(handles, ({ at }) => distance(at, touch.point));
   if (!handle || distance(handle.at, touch.point) * touch.pxPerCm > TARGET_RADIUS_PX) return undefined;
   return handle.kind === 'resize' && isOnSelection(state, touch) ? undefined : handle;

@@ -49,3 +49,7 @@ export function hasJustSnapped(before: Preview | null, now: Preview | null): boo
   if (before.kind !== 'move' || now.kind !== 'move') return true;
   return now.magnets.some(({ id }) => !before.magnets.some((old) => old.id === id));
 }
+
+/** Whether a drag has gone from fitting to not fitting, or back. */
+export const hasChangedFit = (before: Preview | null, now: Preview | null): boolean =>
+  !liftedOf(before)?.misfits.length !== !liftedOf(now)?.misfits.length;

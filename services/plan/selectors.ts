@@ -1,15 +1,14 @@
 import memoizeOne from 'memoize-one';
 
-import { idsOf, unique } from '../collections';
-import type { Day } from '../measures/day';
-import type { Bed } from '../model/bed';
-import type { Planting } from '../model/planting';
-import { perObject } from '../perObject';
-import { changesBetween, isEmpty, type Draft, type DraftChanges } from './draft';
+import { byId } from '../collections';
+import { changesBetween, isEmpty, samePlanting, type Draft, type DraftChanges } from './draft';
 import type { Origin } from './edits';
 import type { PlanState, Selection } from './state';
-import { findMisfits, type Misfit } from '../rules/fit';
+import type { Day } from '../measures/day';
+import type { Planting } from '../model/planting';
+import { findMisfits } from '../rules/fit';
 import { createGround, type Ground } from '../rules/ground';
+import { localRule, type LocalRule } from '../rules/localRule';
 import { isFinishedBy } from '../rules/span';
 
 // Each selector returns the same object until its inputs change, so components can subscribe to it directly.
@@ -22,7 +21,7 @@ export const originOf = (state: PlanState): Origin => ({
   newId: state.newId,
 });
 
-const indexDraft = perObject((draft: Draft) => createGround(draft.outline.vertices, draft.plantings));
+const indexDraft = memoizeOne((draft: Draft) => createGround(draft.outline.vertices, draft.plantings));
 
 export const groundOf = ({ draft }: PlanState): Ground => indexDraft(draft);
 
@@ -45,22 +44,32 @@ export const changesOf = ({ saved, draft }: PlanState): DraftChanges => compare(
 
 export const hasChanges = (state: PlanState): boolean => !isEmpty(changesOf(state));
 
-const judge = memoizeOne((draft: Draft, { changed }: DraftChanges, bed: Bed, today: Day) => {
-  const ground = indexDraft(draft);
-  const outlines = [bed, ...(bed.earlierOutlines ?? [])].map(({ vertices }) => vertices);
-  const formerOutlines = (planting: Planting) => (isFinishedBy(planting, today) ? outlines : []);
-
-  // Untouched history is not judged, or reshaping a bed would be blocked by crops that are long gone.
-  const changedIds = idsOf(changed);
-  const isJudged = (planting: Planting) => !isFinishedBy(planting, today) || changedIds.has(planting.id);
-  const misfits = findMisfits(ground, draft.plantings.filter(isJudged), formerOutlines);
-  const overlappedHistory = unique(
-    misfits.flatMap(({ overlapped }) => overlapped.filter((other) => !isJudged(other))),
+/** Makes a selector from a local rule, which is set up anew whenever one of its inputs changes. */
+function findingsOf<Inputs extends unknown[], Finding>(
+  inputsOf: (state: PlanState) => [...Inputs],
+  setUp: (...inputs: Inputs) => LocalRule<Finding>,
+): (state: PlanState) => readonly Finding[] {
+  const ruleFor = memoizeOne(setUp);
+  const apply = memoizeOne((rule: LocalRule<Finding>, draft: Draft) =>
+    rule(draft.plantings, indexDraft(draft)),
   );
-  return [...misfits, ...findMisfits(ground, overlappedHistory, formerOutlines)];
-});
+  return (state) => apply(ruleFor(...inputsOf(state)), state.draft);
+}
 
-export const misfitsOf = (state: PlanState): readonly Misfit[] =>
-  judge(state.draft, changesOf(state), state.bed, state.today);
+export const misfitsOf = findingsOf(
+  ({ saved, bed, today, draft }) => [saved, bed, today, draft.outline],
+  (saved, bed, today, _outline) => {
+    const outlines = [bed, ...(bed.earlierOutlines ?? [])].map(({ vertices }) => vertices);
+    const formerOutlines = (planting: Planting) => (isFinishedBy(planting, today) ? outlines : []);
+    // Untouched history is never at fault by itself, or reshaping would be blocked by crops that are long gone.
+    const history = byId(saved.plantings.filter((planting) => isFinishedBy(planting, today)));
+    const isHistory = (planting: Planting) => samePlanting(planting, history.get(planting.id));
+    return localRule(0, (planting, ground) =>
+      findMisfits(ground, [planting], formerOutlines).filter(
+        ({ overlapped }) => ![planting, ...overlapped].every(isHistory),
+      ),
+    );
+  },
+);
 
 export const canSave = (state: PlanState): boolean => hasChanges(state) && !misfitsOf(state).length;

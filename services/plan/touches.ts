@@ -1,24 +1,28 @@
+import { boxDrag, moveDrag, resizeDrag, rotateDrag } from './drags';
+import { copyAll } from './edits';
+import { handleAt, isOnSelection, plantingAt } from './hitTest';
+import type { Preview } from './preview';
+import type { Command, PlanState } from './state';
 import type { View } from '../canvas/camera';
 import type { Drag, Press } from '../canvas/surface';
 import { SNAP_REACH_PX } from '../canvas/thresholds';
 import { idsOf } from '../collections';
 import { length } from '../geometry/point';
 import { MAX_COPIES } from '../model/limits';
+import { onwardsFrom } from '../rules/span';
 import { putCopies } from './commands/duplicate';
 import { placeAt } from './commands/place';
 import { put } from './commands/put';
 import { clearSelection, select, toggleSelected } from './commands/select';
-import { boxDrag, moveDrag, resizeDrag, rotateDrag } from './drags';
-import { copyAll } from './edits';
-import { handleAt, isOnSelection, plantingAt } from './hitTest';
-import type { Preview } from './preview';
-import { originOf, selectedOf } from './selectors';
-import type { Command, PlanState } from './state';
+import { groundOf, originOf, plantingDateOf, selectedOf } from './selectors';
+import { isTaken } from '../rules/ground';
 
 const isGathering = ({ tool }: PlanState, { shift }: Press) => tool.name === 'multiSelect' || shift;
 
 export function commandForTap(state: PlanState, view: View, press: Press): Command | null {
-  if (handleAt(state, view, press)) return null;
+  // A handle is for dragging, so a tap on it does nothing, unless it hides a planting that the tap was meant for.
+  const isOnPlanting = isTaken(groundOf(state), press.point, onwardsFrom(plantingDateOf(state)));
+  if (!isOnPlanting && handleAt(state, view, press)) return null;
   if (state.tool.name === 'place')
     return placeAt(state.tool.plantId, press.point, SNAP_REACH_PX / press.pxPerCm);
 

@@ -3,8 +3,8 @@ import RBush from 'rbush';
 import { idsOf } from '../collections';
 import { footprintOf } from './footprint';
 import { shareTime, type Span } from './span';
-import type { Box } from '../geometry/box';
-import { liesInside, overlaps, shiftFootprint, type Footprint } from '../geometry/footprint';
+import { boxAt, type Box } from '../geometry/box';
+import { liesInside, overlaps, shiftFootprint, signedDistance, type Footprint } from '../geometry/footprint';
 import { ORIGIN, type Point } from '../geometry/point';
 import type { Polygon } from '../geometry/polygon';
 import type { Planting } from '../model/planting';
@@ -49,7 +49,10 @@ export function groundWith(ground: Ground, plantings: readonly Planting[]): Grou
 export const occupantsDuring = (ground: Ground, box: Box, span: Span): Occupant[] =>
   ground.within(box).filter(({ planting }) => shareTime(planting, span));
 
-export const isFree = (ground: Ground, footprint: Footprint, span: Span): boolean =>
+export const isTaken = (ground: Ground, point: Point, span: Span): boolean =>
+  occupantsDuring(ground, boxAt(point), span).some(({ footprint }) => signedDistance(footprint, point) < 0);
+
+const isFree = (ground: Ground, footprint: Footprint, span: Span): boolean =>
   !occupantsDuring(ground, footprint.box, span).some((other) => overlaps(footprint, other.footprint)) &&
   liesInside(footprint, ground.outline);
 

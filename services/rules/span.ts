@@ -4,6 +4,8 @@ import type { Planting } from '../model/planting';
 /** A planting holds its ground from `plantedOn` up to, but not including, `finishedOn`. */
 export type Span = Pick<Planting, 'plantedOn' | 'finishedOn'>;
 
+export const onwardsFrom = (day: Day): Span => ({ plantedOn: day, finishedOn: null });
+
 export const isFinishedBy = ({ finishedOn }: Span, day: Day): boolean =>
   finishedOn !== null && finishedOn <= day;
 

@@ -4,7 +4,7 @@ import { idsOf } from '@/services/collections';
 import { select } from '@/services/plan/commands/select';
 import { handlesOf } from '@/services/plan/handles';
 import { createPlanEditor } from '@/services/plan/planEditor';
-import { misfitsOf, selectedOf } from '@/services/plan/selectors';
+import { groundOf, misfitsOf, selectedOf } from '@/services/plan/selectors';
 
 import { aBed } from './records';
 import { launch, testServices } from './services';
@@ -69,7 +69,7 @@ export function driveBed(runtime, bed) {
     hatched: () => misfitsOf(state()).map(({ planting }) => planting),
     steps: () => state().undoStack.past.length,
     preview: () => previewOf(view()),
-    handles: () => handlesOf(plan.selected(), openView(view())),
+    handles: () => handlesOf(plan.selected(), openView(view()), groundOf(state()), state().today),
     handle(kind, side) {
       const { at } = plan
         .handles()

@@ -13,6 +13,7 @@ import type { Scene } from '@/services/drawing/scene';
 import { nameOf } from '@/services/plan/describe';
 import { handlesOf } from '@/services/plan/handles';
 import { showsHandles } from '@/services/plan/hitTest';
+import { groundOf } from '@/services/plan/selectors';
 
 import { Handles, handleSpot } from './Handles';
 
@@ -27,7 +28,10 @@ export const Annotations = memo(function Annotations({
   const format = useFormat();
   const catalogue = usePlan((state) => state.catalogue);
   const coveredPx = usePlanCanvas((state) => state.coveredPx);
-  const handles = usePlan(showsHandles) ? handlesOf(scene.selected, openView({ ...view, coveredPx })) : [];
+  const ground = usePlan(groundOf);
+  const handles = usePlan(showsHandles)
+    ? handlesOf(scene.selected, openView({ ...view, coveredPx }), ground, scene.day)
+    : [];
   const labels = placeLabels({
     plantings: scene.plantings,
     selection: idsOf(scene.selected),

@@ -1,23 +1,46 @@
 import { memo } from 'react';
+import { View } from 'react-native';
 
+import { OWN_LAYER } from '@/components/canvas/CameraLayer';
+import { Drawing, Inks } from '@/components/canvas/Inks';
+import { layout } from '@/components/ui/theme';
 import { usePlanCanvas } from '@/hooks/usePlan';
 import { previewOf } from '@/services/canvas/canvas';
+import { drawFeedback } from '@/services/drawing/feedback';
 import { liftedOf } from '@/services/plan/preview';
 
-import { DragFeedback } from './DragFeedback';
+import { DragSample, useDragSample } from './DragSample';
 import { LiftedPlantings } from './LiftedPlantings';
+import { Readout } from './Readout';
+
+function InHand() {
+  const plantings = usePlanCanvas((state) => {
+    const lifted = liftedOf(previewOf(state));
+    return lifted?.kind === 'move' ? lifted.sources : lifted?.plantings;
+  });
+  return plantings ? <LiftedPlantings plantings={plantings} /> : null;
+}
+
+function Feedback() {
+  const sample = useDragSample();
+  const preview = previewOf(sample);
+  return preview && <Inks inks={drawFeedback(preview, sample)} />;
+}
 
 /** All that shows only during a drag. */
 export const DragLayer = memo(function DragLayer() {
-  const isDragging = usePlanCanvas((state) => previewOf(state) !== null);
-  const lifted = usePlanCanvas((state) => {
-    const preview = liftedOf(previewOf(state));
-    return preview?.kind === 'move' ? preview.sources : preview?.plantings;
-  });
+  const viewport = usePlanCanvas((state) => previewOf(state) && state.viewport);
+  if (!viewport) return null;
   return (
-    <>
-      {lifted && <LiftedPlantings plantings={lifted} />}
-      {isDragging && <DragFeedback />}
-    </>
+    <DragSample>
+      <InHand />
+      <View style={[layout.veil, OWN_LAYER]}>
+        <Drawing viewport={viewport}>
+          <Feedback />
+        </Drawing>
+      </View>
+      <Readout index={0} />
+      <Readout index={1} />
+    </DragSample>
   );
 });

@@ -1,5 +1,4 @@
-import { boxAround, boxAt, boxCenter, boxHeight, boxWidth } from '../../geometry/box';
-import { signedDistance } from '../../geometry/footprint';
+import { boxAround, boxCenter, boxHeight, boxWidth } from '../../geometry/box';
 import { ORIGIN, type Point } from '../../geometry/point';
 import { edgesOf, polygonContains } from '../../geometry/polygon';
 import { roundToStep } from '../../geometry/scalar';
@@ -8,7 +7,7 @@ import { FINE_STEP_CM } from '../../measures/units';
 import type { Planting } from '../../model/planting';
 import { nearestFit } from '../../placement/nearestFit';
 import { sizeOf } from '../../rules/footprint';
-import { occupantsDuring } from '../../rules/ground';
+import { isTaken } from '../../rules/ground';
 import { createPlanting, moveAll } from '../edits';
 import { groundOf, originOf } from '../selectors';
 import { NO_SELECTION, SELECT_TOOL, type Change, type Command, type PlanState } from '../state';
@@ -44,13 +43,15 @@ export const placeAt =
     if (!isOnTimber && !polygonContains(ground.outline, point)) return { notice: 'outsideBed' };
 
     const planting = newPlanting(state, plantId, point);
-    const isTaken = occupantsDuring(ground, boxAt(point), planting).some(
-      ({ footprint }) => signedDistance(footprint, point) < 0,
-    );
+
     // Half the diagonal is how far it has to go when the very corner of the bed is tapped.
     const { width, depth } = sizeOf(planting);
     const reach = Math.hypot(width, depth) / 2 + slackCm + FINE_STEP_CM[state.units];
-    return setDown(state, planting, isTaken ? null : nearestFit(ground, [planting], ORIGIN, reach));
+    return setDown(
+      state,
+      planting,
+      isTaken(ground, point, planting) ? null : nearestFit(ground, [planting], ORIGIN, reach),
+    );
   };
 
 /** Places without a touch, on the free soil nearest to the bed's top left. */

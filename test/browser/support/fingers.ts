@@ -10,6 +10,7 @@ export async function fingersOn(page) {
 
   const fingers = {
     session,
+    send,
     down: (...points) => send('touchStart', points),
     async move(...points) {
       await send('touchMove', points);
