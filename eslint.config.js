@@ -35,7 +35,7 @@ const SHIPPED = [...APP_LAYERS.flat(), 'index.ts'];
 const missingInHermes = { message: 'Hermes does not have it.' };
 
 module.exports = defineConfig([
-  globalIgnores(['dist', '**/.expo', 'android', 'ios', 'test-results']),
+  globalIgnores(['**/dist', '**/.expo', 'android', 'ios', 'test-results']),
   expo,
   {
     settings: { 'import/resolver': { typescript: true } },

@@ -3,6 +3,15 @@ import which from 'which';
 
 const port = Number(process.env.HORTELO_TEST_PORT ?? 4173);
 
+/** An export of the dev entry, for the few tests that need its switches. */
+export const DEV_URL = `http://127.0.0.1:${port + 1}`;
+
+const serve = (folder, at) => ({
+  command: `npx sirv ${folder} --single --quiet --host 127.0.0.1 --port ${at}`,
+  port: at,
+  cwd: __dirname,
+});
+
 export default defineConfig({
   testDir: 'test/browser',
   fullyParallel: true,
@@ -25,5 +34,5 @@ export default defineConfig({
           .find(Boolean),
     },
   },
-  webServer: { command: `sirv dist/web --single --quiet --host 127.0.0.1 --port ${port}`, port },
+  webServer: [serve('dist/web', port), serve('dev/dist', port + 1)],
 });

@@ -5,5 +5,8 @@ import { deviceServices } from '@/services/device/deviceServices';
 import { registerRootComponent } from 'expo';
 
 import { unlockedEntitlement } from './entitlements';
+import { switchedServices } from './switches';
 
-registerRootComponent(createApp({ ...deviceServices, entitlement: unlockedEntitlement }));
+registerRootComponent(
+  createApp({ ...deviceServices, entitlement: unlockedEntitlement, ...switchedServices }),
+);

@@ -22,11 +22,13 @@ export const useBedPlantings = (bedId: string) =>
   useGarden(useShallow((garden: Garden) => plantingsIn(garden, bedId)));
 
 /** Applies a change, and shows a toast if it could not be written. The change is kept either way. */
-export function useChangeGarden(): (change: GardenChange) => void {
+export function useChangeGarden(): (change: GardenChange) => Promise<boolean> {
   const { garden, messages, i18n } = useRuntime();
   return useCallback(
     async (change) => {
-      if (!(await garden.apply(change))) messages.toast(i18n.t('storage.writeFailed'));
+      const isWritten = await garden.apply(change);
+      if (!isWritten) messages.toast(i18n.t('storage.writeFailed'));
+      return isWritten;
     },
     [garden, messages, i18n],
   );

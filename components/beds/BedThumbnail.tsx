@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { BedGround } from '@/components/canvas/BedGround';
 import { Drawing, Inks } from '@/components/canvas/Inks';
+import { OwnPlantPictures } from '@/components/canvas/OwnPlantPictures';
 import { useColors } from '@/components/ui/theme';
 import { useCatalogue } from '@/hooks/useGarden';
 import { fitCamera } from '@/services/canvas/camera';
@@ -30,6 +31,7 @@ export const BedThumbnail = memo(function BedThumbnail({ outline, plantings, wid
         <BedGround isThumbnail outline={outline} view={view} />
         <Inks inks={drawPlantings(plantings, catalogue, view)} />
       </Drawing>
+      <OwnPlantPictures plantings={plantings} view={view} />
     </View>
   );
 });

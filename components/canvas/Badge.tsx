@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
@@ -13,14 +14,20 @@ const BADGES = {
   rotate: { icon: 'rotate-right', ground: selection.badge, ink: onBadge },
 } satisfies Record<string, { icon: IconName; ground: string; ink: string }>;
 
-export function Badge({ kind, size = 22 }: { readonly kind: keyof typeof BADGES; readonly size?: number }) {
+export const Badge = memo(function Badge({
+  kind,
+  size = 22,
+}: {
+  readonly kind: keyof typeof BADGES;
+  readonly size?: number;
+}) {
   const { icon, ground, ink } = BADGES[kind];
   return (
     <View style={[styles.badge, { width: size, height: size, backgroundColor: ground }]}>
       <Icon name={icon} size={Math.round(size * 0.62)} fixedColor={ink} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { BAR_TEXT_SCALE, Text, type TextVariant } from '@/components/ui/Text';
 import { RADIUS, TYPE } from '@/components/ui/theme';
 import { useLayout } from '@/hooks/useLayout';
-import type { Spot } from '@/services/drawing/crowding';
+import type { Spot } from '@/services/canvas/crowding';
 import { PLAN_COLORS } from '@/services/drawing/ink';
 
 /** The style that centres a view of a spot's size on it. */

@@ -1,5 +1,8 @@
+import { router, useIsFocused } from 'expo-router';
 import { useCallback, useEffect, useRef } from 'react';
 import { Keyboard, View, type TextInput } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useShallow } from 'zustand/react/shallow';
 
 import { PlantPicker } from '@/components/plants/PlantPicker';
 import { Overlay } from '@/components/ui/Overlay';
@@ -12,6 +15,7 @@ import { usePlan } from '@/hooks/usePlan';
 import { usePlantSearch } from '@/hooks/usePlantSearch';
 import { closeSheet } from '@/services/plan/commands/modes';
 import { arm } from '@/services/plan/commands/place';
+import { bedPlantsOf } from '@/services/plan/selectors';
 
 /** A sheet on a phone, and docked in a wide window. The search is kept here, so it outlasts a change between them. */
 export function PlanPicker() {
@@ -20,6 +24,10 @@ export function PlanPicker() {
   const { isWide } = useLayout();
   const styles = useStyles();
   const isOpen = usePlan(({ sheet }) => sheet?.name === 'picker');
+  const bedId = usePlan(({ bed }) => bed.id);
+  const bedPlants = usePlan(useShallow(bedPlantsOf));
+  const isFocused = useIsFocused();
+  const { bottom } = useSafeAreaInsets();
   const search = usePlantSearch();
   const input = useRef<TextInput>(null);
 
@@ -39,9 +47,17 @@ export function PlanPicker() {
     [run, setQuery, isWide],
   );
 
-  const picker = <PlantPicker search={search} inputRef={input} onChoose={choose} />;
-  if (isWide) return <View style={styles.dock}>{picker}</View>;
-  if (!isOpen) return null;
+  function addOwn() {
+    router.push({ pathname: '/plants/new', params: { bedId, name: search.query.trim() } });
+    search.clear();
+  }
+
+  const picker = (
+    <PlantPicker search={search} bedPlants={bedPlants} inputRef={input} onChoose={choose} onAddOwn={addOwn} />
+  );
+  if (isWide) return <View style={[styles.dock, { paddingBottom: bottom }]}>{picker}</View>;
+  // The sheet steps aside for a plant's page, and is back when the gardener returns.
+  if (!isOpen || !isFocused) return null;
   return (
     <Overlay onClose={() => run(closeSheet)}>
       <Sheet title={t('plants.choose')} content="list">

@@ -1,40 +1,37 @@
-import { useDeferredValue, useMemo, type Ref } from 'react';
-import { FlatList, StyleSheet, View, type TextInput } from 'react-native';
+import type { Ref } from 'react';
+import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Input } from '@/components/ui/Input';
-import { Row } from '@/components/ui/Row';
-import { BAR_TEXT_SCALE, MaxTextScale, Text } from '@/components/ui/Text';
+import { BAR_TEXT_SCALE, MaxTextScale } from '@/components/ui/Text';
 import { GUTTER, layout } from '@/components/ui/theme';
 import { useFormat } from '@/contexts/format';
-import { useCatalogue } from '@/hooks/useGarden';
 import type { PlantSearch } from '@/hooks/usePlantSearch';
-import { filterPlants, searchPlants } from '@/services/catalogue/search';
+import type { Plant } from '@/services/model/plant';
 
 import { PlantFilterBar } from './PlantFilterBar';
-import { PlantPicture } from './PlantPicture';
+import { SuggestionList } from './SuggestionList';
 
 interface Props {
   readonly search: PlantSearch;
-  readonly inputRef?: Ref<TextInput>;
+  readonly bedPlants: readonly Plant[];
+  readonly inputRef: Ref<TextInput>;
   onChoose(plantId: string): void;
+  onAddOwn(): void;
 }
 
-export function PlantPicker({ search, inputRef, onChoose }: Props) {
-  const format = useFormat();
-  const { t } = format;
-  const { plants } = useCatalogue();
-  const query = useDeferredValue(search.query);
-  const found = useMemo(() => {
-    const sorted = filterPlants(plants, search.filters).sort((a, b) =>
-      format.compare(format.plant(a), format.plant(b)),
-    );
-    return searchPlants(sorted, query, format.language);
-  }, [plants, search.filters, query, format]);
+export function PlantPicker({ search, bedPlants, inputRef, onChoose, onAddOwn }: Props) {
+  const { t } = useFormat();
+  const { query, filters } = search;
+  const filterBar = (
+    <MaxTextScale value={BAR_TEXT_SCALE}>
+      <PlantFilterBar filters={filters} onChange={search.setFilters} />
+    </MaxTextScale>
+  );
   return (
     <View style={layout.fill}>
       <MaxTextScale value={BAR_TEXT_SCALE}>
-        <View style={styles.inset}>
+        <View style={styles.search}>
           <Input
             ref={inputRef}
             icon="magnify"
@@ -42,33 +39,17 @@ export function PlantPicker({ search, inputRef, onChoose }: Props) {
             placeholder={t('plants.search')}
             autoCorrect={false}
             enterKeyHint="search"
-            value={search.query}
+            value={query}
             onChangeText={search.setQuery}
           />
-          <PlantFilterBar filters={search.filters} onChange={search.setFilters} />
         </View>
       </MaxTextScale>
-      <FlatList
-        data={found}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.inset}
-        renderItem={({ item }) => (
-          <Row
-            title={format.plant(item)}
-            detail={format.spacing(item)}
-            leading={<PlantPicture plant={item} />}
-            onPress={() => onChoose(item.id)}
-          />
-        )}
-        ListEmptyComponent={
-          <View style={layout.stack}>
-            <Text color="muted">{t('plants.noMatch')}</Text>
-            <Button look="plain" label={t('plants.clearSearch')} onPress={search.clear} />
-          </View>
-        }
-      />
+      <SuggestionList search={search} bedPlants={bedPlants} header={filterBar} onChoose={onChoose} />
+      <MaxTextScale value={BAR_TEXT_SCALE}>
+        <Button look="plain" icon="plus" label={t('plants.addOwn')} onPress={onAddOwn} />
+      </MaxTextScale>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ inset: { gap: 4, paddingHorizontal: GUTTER, paddingTop: 4 } });
+const styles = StyleSheet.create({ search: { paddingHorizontal: GUTTER, paddingVertical: 4 } });

@@ -1,9 +1,11 @@
-import { memo } from 'react';
+import { Image } from 'expo-image';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Drawing, Inks } from '@/components/canvas/Inks';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { RADIUS } from '@/components/ui/theme';
+import { usePhotoAddress } from '@/hooks/usePhoto';
 import { PLAN_COLORS } from '@/services/drawing/ink';
 import { drawPicture } from '@/services/drawing/picture';
 import type { Category, Plant } from '@/services/model/plant';
@@ -15,6 +17,35 @@ const CATEGORY_ICONS: Record<Category, IconName> = {
   flower: 'flower',
 };
 
+interface PhotoProps {
+  readonly uri: string | null;
+  readonly category: Category;
+  readonly size: number;
+}
+
+export function PhotoOrIcon({ uri, category, size }: PhotoProps) {
+  const [brokenUri, setBrokenUri] = useState<string>();
+  const square = { width: size, height: size };
+  const hasPhoto = uri !== null && uri !== brokenUri;
+  return (
+    <View
+      aria-hidden
+      testID={hasPhoto ? 'plant-photo' : `category-icon-${category}`}
+      style={[styles.soil, square]}
+    >
+      {hasPhoto ? (
+        <Image source={{ uri }} alt="" style={[square, styles.soil]} onError={() => setBrokenUri(uri)} />
+      ) : (
+        <Icon
+          name={CATEGORY_ICONS[category]}
+          size={Math.round(size * 0.6)}
+          fixedColor={PLAN_COLORS.good.line}
+        />
+      )}
+    </View>
+  );
+}
+
 export const PlantPicture = memo(function PlantPicture({
   plant,
   size = 44,
@@ -22,22 +53,14 @@ export const PlantPicture = memo(function PlantPicture({
   readonly plant: Plant;
   readonly size?: number;
 }) {
+  const uri = usePhotoAddress(plant.photoUri);
+  if (!plant.picture) return <PhotoOrIcon uri={uri} category={plant.category} size={size} />;
   const square = { width: size, height: size };
   return (
-    <View aria-hidden style={[styles.soil, square]}>
-      {plant.picture ? (
-        <Drawing viewport={square}>
-          <Inks inks={drawPicture(plant.picture, size)} />
-        </Drawing>
-      ) : (
-        <View testID={`category-icon-${plant.category}`}>
-          <Icon
-            name={CATEGORY_ICONS[plant.category]}
-            size={Math.round(size * 0.6)}
-            fixedColor={PLAN_COLORS.good.line}
-          />
-        </View>
-      )}
+    <View style={[styles.soil, square]}>
+      <Drawing viewport={square}>
+        <Inks inks={drawPicture(plant.picture, size)} />
+      </Drawing>
     </View>
   );
 });

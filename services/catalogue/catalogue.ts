@@ -8,6 +8,7 @@ export const BUNDLED_PLANTS = bundledPlants as unknown as readonly Plant[];
 
 /** The bundled plants together with the gardener's own. */
 export interface Catalogue {
+  /** Those that can be planted. */
   readonly plants: readonly Plant[];
   has(plantId: string): boolean;
   /** Never fails: a planting whose plant cannot be read is still shown, without a name. */
@@ -32,8 +33,14 @@ export const blankPlant = (id: string): Plant => ({
   photoUri: null,
 });
 
+const UNKNOWN_PLANT: Plant = { ...blankPlant('unknown'), isDeleted: true };
+
 export const catalogueWith = perObject((customPlants: readonly Plant[]): Catalogue => {
   const plants = [...BUNDLED_PLANTS, ...customPlants];
   const index = byId(plants);
-  return { plants, has: (id) => index.has(id), get: (id) => index.get(id) ?? blankPlant(id) };
+  return {
+    plants: plants.filter(({ isDeleted }) => !isDeleted),
+    has: (id) => index.has(id),
+    get: (id) => index.get(id) ?? UNKNOWN_PLANT,
+  };
 });

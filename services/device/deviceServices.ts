@@ -1,8 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { openSettings } from 'expo-linking';
 import { getLocales } from 'expo-localization';
+import { Platform } from 'react-native';
 
 import { hapticTick } from './hapticTick';
 import { newId } from './newId';
+import { photoStore } from './photoStore';
+import { pickPhoto } from './pickPhoto';
 import { spareStorage } from './spareStorage';
 import type { Services } from '../runtime/services';
 
@@ -14,4 +18,7 @@ export const deviceServices: Services = {
   newId,
   locales: getLocales,
   hapticTick,
+  pickPhoto,
+  photoStore,
+  openSettings: Platform.select({ native: openSettings }),
 };

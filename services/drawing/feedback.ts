@@ -1,14 +1,23 @@
+import { drawFrames } from './frames';
 import type { View } from '../canvas/camera';
 import { idsOf, unique } from '../collections';
 import { drawGuides } from './guides';
 import { PLAN_COLORS, type Ink } from './ink';
-import { drawHatching, outlinesPath } from './marks';
+import { drawHatching } from './marks';
+import { outerOutlines } from './outlines';
 import { polygonPath } from './paths';
 import { boxCorners } from '../geometry/box';
+import type { PairingKind } from '../model/pairing';
 import type { Planting } from '../model/planting';
 import type { Lifted, Preview } from '../plan/preview';
+import { framesOf } from '../rules/neighbours';
 
-export function drawFeedback(preview: Preview, view: View): Ink[] {
+/** What a drag does to the rest of the plan. `resting` holds the frames that are there without it. */
+export function drawFeedback(
+  preview: Preview,
+  resting: ReadonlyMap<Planting, PairingKind>,
+  view: View,
+): Ink[] {
   const { line: stroke, veil } = PLAN_COLORS.selection;
   if (preview.kind === 'box') {
     return [
@@ -19,20 +28,30 @@ export function drawFeedback(preview: Preview, view: View): Ink[] {
         stroke,
         strokeWidth: 1.5,
       },
-      { id: 'caught', d: outlinesPath(preview.caught, view, 1), stroke, strokeWidth: 2 },
+      { id: 'caught', d: outerOutlines(preview.caught, view), stroke, strokeWidth: 2 },
     ];
   }
   const overlapped = unique(preview.misfits.flatMap((misfit) => misfit.overlapped));
+  const seenFromRest = preview
+    .advice()
+    .links.map((link) => ({ ...link, planting: link.other, other: link.planting }));
+  const frames = framesOf(seenFromRest.filter(({ planting }) => resting.get(planting) !== 'bad'));
   return [
     ...drawHatching(overlapped, view),
+    ...drawFrames(frames, [], view),
     ...(preview.kind === 'move' ? drawGuides(preview, view.camera) : []),
   ];
 }
 
-export function drawVerdict(plantings: readonly Planting[], { misfits }: Lifted, view: View): Ink[] {
-  const offenderIds = idsOf(misfits.map(({ planting }) => planting));
-  return drawHatching(
-    plantings.filter(({ id }) => offenderIds.has(id)),
-    view,
-  );
+/** The hatching and frames of dragged plantings, drawn on `plantings`, which are the same ones where they were picked up. */
+export function drawVerdict(plantings: readonly Planting[], lifted: Lifted, view: View): Ink[] {
+  const offenderIds = idsOf(lifted.misfits.map(({ planting }) => planting));
+  const kinds = new Map([...framesOf(lifted.advice().links)].map(([{ id }, kind]) => [id, kind]));
+  return [
+    ...drawHatching(
+      plantings.filter(({ id }) => offenderIds.has(id)),
+      view,
+    ),
+    ...drawFrames(new Map(plantings.map((planting) => [planting, kinds.get(planting.id)])), [], view),
+  ];
 }

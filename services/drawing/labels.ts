@@ -1,7 +1,7 @@
+import { inView } from './outlines';
 import { toScreen, visibleBox, type ScreenPoint, type View } from '../canvas/camera';
+import { createCrowd, pillSize, type Extent, type Spot } from '../canvas/crowding';
 import { groupBy } from '../collections';
-import { createCrowd, pillSize, type Extent, type Spot } from './crowding';
-import { inView } from './plants';
 import { boxCenter, boxHeight, boxWidth, intersectBoxes } from '../geometry/box';
 import { clamp } from '../geometry/scalar';
 import type { Planting } from '../model/planting';

@@ -1,6 +1,6 @@
 import { PLAN_COLORS, type Ink } from './ink';
-import { footprintsPath, polygonPath, segmentsPath } from './paths';
-import { inView } from './plants';
+import { innerOutlines, inView, outerOutlines } from './outlines';
+import { polygonPath, segmentsPath } from './paths';
 import { stripesInCircle, stripesInPolygon } from './stripes';
 import { visibleBox, type View } from '../canvas/camera';
 import { rotate } from '../geometry/angle';
@@ -11,9 +11,6 @@ import { footprintOf, rectangleOf } from '../rules/footprint';
 
 const HATCH_PX = 7;
 const GROUP_BOX_OUTSET_PX = 5;
-
-export const outlinesPath = (plantings: readonly Planting[], view: View, outsetPx = 0): string =>
-  footprintsPath(view.camera, inView(plantings, view).map(footprintOf), outsetPx);
 
 export function drawHatching(plantings: readonly Planting[], view: View): Ink[] {
   const visible = visibleBox(view);
@@ -33,7 +30,7 @@ export function drawHatching(plantings: readonly Planting[], view: View): Ink[] 
   return [
     {
       id: 'hatch-edge',
-      d: outlinesPath(plantings, view),
+      d: innerOutlines(plantings, view),
       fill: PLAN_COLORS.veil,
       stroke: PLAN_COLORS.bad.line,
     },
@@ -50,7 +47,7 @@ export function drawHatching(plantings: readonly Planting[], view: View): Ink[] 
 /** For what is not in the ground yet. */
 export const drawDashed = (id: string, plantings: readonly Planting[], view: View, stroke: string): Ink => ({
   id,
-  d: outlinesPath(plantings, view, -1),
+  d: innerOutlines(plantings, view),
   fill: PLAN_COLORS.veil,
   stroke,
   strokeWidth: 1.5,
@@ -59,7 +56,7 @@ export const drawDashed = (id: string, plantings: readonly Planting[], view: Vie
 
 export function drawSelection(selected: readonly Planting[], view: View): Ink[] {
   const stroke = PLAN_COLORS.selection.line;
-  const rings = { id: 'selection', d: outlinesPath(selected, view, 1), stroke, strokeWidth: 2 };
+  const rings = { id: 'selection', d: outerOutlines(selected, view), stroke, strokeWidth: 2 };
   if (selected.length < 2) return [rings];
 
   const { center, rotationDeg, width, depth } = selectionBoxOf(selected);

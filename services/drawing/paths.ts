@@ -30,12 +30,8 @@ const growRectangle = (corners: Polygon, cm: number) =>
     return add(corner, scale(add(awayFrom(-1), awayFrom(1)), cm));
   });
 
-/** The outlines of footprints, drawn `outsetPx` outside them. */
-export const footprintsPath = (camera: Camera, footprints: readonly Footprint[], outsetPx = 0): string =>
-  footprints
-    .map((footprint) =>
-      footprint.kind === 'circle'
-        ? circlePath(camera, footprint.center, footprint.radius * camera.pxPerCm + outsetPx)
-        : polygonPath(camera, growRectangle(footprint.corners, outsetPx / camera.pxPerCm)),
-    )
-    .join('');
+/** The outline of a footprint, drawn `outsetPx` outside it. */
+export const footprintPath = (camera: Camera, footprint: Footprint, outsetPx: number): string =>
+  footprint.kind === 'circle'
+    ? circlePath(camera, footprint.center, footprint.radius * camera.pxPerCm + outsetPx)
+    : polygonPath(camera, growRectangle(footprint.corners, outsetPx / camera.pxPerCm));

@@ -5,10 +5,10 @@ import { visibleBox, type View } from '../canvas/camera';
 import type { Catalogue } from '../catalogue/catalogue';
 import { groupBy } from '../collections';
 import { PLAN_COLORS, type Ink } from './ink';
-import { footprintsPath, moveTo, segmentsPath } from './paths';
+import { innerOutlines, inView } from './outlines';
+import { moveTo, segmentsPath } from './paths';
 import { stripesInPolygon } from './stripes';
 import { direction } from '../geometry/angle';
-import { boxesMeet } from '../geometry/box';
 import { add, scale, type Point } from '../geometry/point';
 import { cornerAt } from '../geometry/polygon';
 import type { Category, Picture, Plant } from '../model/plant';
@@ -34,11 +34,6 @@ const pictureOf = (plant: Plant): Picture => plant.picture ?? CATEGORY_PICTURES[
 
 /** What was last drawn of each kind in a view. An edit touches few kinds, and the rest keep their very paths. */
 const drawnIn = perObject((_: View) => new Map<string, { inputs: unknown[]; inks: Ink[] }>());
-
-export function inView(plantings: readonly Planting[], view: View): Planting[] {
-  const visible = visibleBox(view);
-  return plantings.filter((planting) => boxesMeet(footprintOf(planting).box, visible));
-}
 
 function drawRows(area: Planting, picture: Picture, view: View): Ink[] {
   const footprint = footprintOf(area);
@@ -111,7 +106,7 @@ export function drawPlantings(plantings: readonly Planting[], catalogue: Catalog
   return [
     {
       id: 'footprints',
-      d: footprintsPath(camera, roomy.map(footprintOf), -0.5),
+      d: innerOutlines(roomy, view),
       fill: PLAN_COLORS.footprint,
       stroke: PLAN_COLORS.footprintEdge,
     },

@@ -1,21 +1,15 @@
+import { drawFrames } from './frames';
 import { PLAN_COLORS, type Ink } from './ink';
 import { drawDashed, drawHatching, drawSelection } from './marks';
 import type { View } from '../canvas/camera';
-import type { Day } from '../measures/day';
-import type { Planting } from '../model/planting';
-
-/** What a plan shows, apart from the bed itself. */
-export interface Scene {
-  readonly plantings: readonly Planting[];
-  readonly selected: readonly Planting[];
-  readonly hatched: readonly Planting[];
-  /** The copies that Repeat would add. */
-  readonly proposed: readonly Planting[];
-  /** What starts after this day is drawn as planned. */
-  readonly day: Day;
-}
-
-export function drawMarks({ plantings, selected, hatched, proposed, day }: Scene, view: View): Ink[] {
+import type { Scene } from '../plan/scene';
+import type { PlanSymbol } from '../plan/symbols';
+import { framesOf } from '../rules/neighbours';
+export function drawMarks(
+  { plantings, selected, hatched, proposed, advice, day }: Scene,
+  symbols: readonly PlanSymbol[],
+  view: View,
+): Ink[] {
   return [
     drawDashed(
       'planned',
@@ -26,5 +20,6 @@ export function drawMarks({ plantings, selected, hatched, proposed, day }: Scene
     drawDashed('proposed', proposed, view, PLAN_COLORS.selection.line),
     ...drawHatching(hatched, view),
     ...drawSelection(selected, view),
+    ...drawFrames(framesOf(advice.links), symbols, view),
   ];
 }

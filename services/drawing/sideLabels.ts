@@ -1,6 +1,6 @@
 import { toScreen, type View } from '../canvas/camera';
+import { createCrowd, pillSize, type Spot } from '../canvas/crowding';
 import { sortBy } from '../collections';
-import { createCrowd, pillSize, type Spot } from './crowding';
 import { rotate } from '../geometry/angle';
 import { add, scale, subtract, unit } from '../geometry/point';
 import { edgesOf, signedArea, type Polygon } from '../geometry/polygon';

@@ -23,7 +23,7 @@ export function lengthText(format: Format, cm: number | undefined): LengthText {
   return { cm: format.centimetres(cm), feet: String(feet), inches: String(inches), eighths };
 }
 
-export const isBlankLength = ({ cm, feet, inches, eighths }: LengthText, units: Units): boolean =>
+const isBlankLength = ({ cm, feet, inches, eighths }: LengthText, units: Units): boolean =>
   units === 'metric' ? !cm.trim() : !feet.trim() && !inches.trim() && !eighths;
 
 function readLength(text: LengthText, units: Units): number | NumberProblem {
@@ -63,3 +63,8 @@ export const lengthField = (format: Format, { min, max, original }: LengthRule) 
     if (cm >= min - allowance && cm <= max + allowance) return clamp(cm, min, max);
     return refuse(context, t('common.invalid.range', { min: format.length(min), max: format.length(max) }));
   });
+
+export const optionalLengthField = (format: Format, rule: LengthRule) =>
+  lengthTextSchema
+    .transform((text) => (isBlankLength(text, format.units) ? null : text))
+    .pipe(lengthField(format, rule).nullable());

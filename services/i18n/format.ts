@@ -3,20 +3,19 @@ import type { TFunction } from 'i18next';
 import { signedDegrees } from '../geometry/angle';
 import { boxAround, boxHeight, boxWidth } from '../geometry/box';
 import { polygonArea, type Polygon } from '../geometry/polygon';
-import { LEAP_YEAR, toDate, type Day } from '../measures/day';
+import { lazy } from '../lazy';
+import { LEAP_YEAR, toDate, yearOf, type Day } from '../measures/day';
 import { FRACTIONS, toFeetAndInches } from '../measures/imperial';
 import { CM_PER_FOOT, type Units } from '../measures/units';
-import { plantName, type Plant } from '../model/plant';
+import { FAMILIES, plantName, type Plant } from '../model/plant';
 import type { Language, MonthDay } from '../model/settings';
+import { perObject } from '../perObject';
 
-/** Intl's formatters are slow to build, and most screens need only a few. */
-function lazy<Value>(build: () => Value): () => Value {
-  let value: Value | undefined;
-  return () => (value ??= build());
-}
+const MAX_LISTED = 3;
 
 /** Turns values into the text that the gardener reads, in their language and units. */
 export function createFormat(t: TFunction, language: Language, units: Units, locale: string = language) {
+  // Intl's formatters are slow to build, and most screens need only a few.
   const numbers = (options: Intl.NumberFormatOptions) => lazy(() => new Intl.NumberFormat(locale, options));
   const dates = (options: Intl.DateTimeFormatOptions) => lazy(() => new Intl.DateTimeFormat(locale, options));
   const amounts = numbers({ maximumFractionDigits: 3 });
@@ -55,6 +54,10 @@ export function createFormat(t: TFunction, language: Language, units: Units, loc
       ? `${areas().format(squareCm / 100 ** 2)} m²`
       : `${areas().format(squareCm / CM_PER_FOOT ** 2)} ${t('common.unit.ft')}²`;
 
+  const nameOf = (plant: Plant) => plantName(plant, language) ?? t('common.unknownPlant');
+  const day = (value: Day) => fullDays().format(toDate(value));
+  const shortDay = (value: Day) => shortDays().format(toDate(value));
+
   return {
     t,
     language,
@@ -71,17 +74,28 @@ export function createFormat(t: TFunction, language: Language, units: Units, loc
     number: (value: number) => amounts().format(value),
     editable: (value: number) => editables().format(value),
     angle: (degrees: number) => `${Math.round(signedDegrees(degrees))}°`.replace('-', '−'),
-    day: (day: Day) => fullDays().format(toDate(day)),
-    shortDay: (day: Day) => shortDays().format(toDate(day)),
-    monthDay: ({ month, day }: MonthDay) => monthDays().format(new Date(LEAP_YEAR, month - 1, day)),
+    day,
+    shortDay,
+    dayRange: ({ from, to }: { from: Day; to: Day }) =>
+      `${(yearOf(from) === yearOf(to) ? shortDay : day)(from)} – ${day(to)}`,
+    monthDay: (date: MonthDay) => monthDays().format(new Date(LEAP_YEAR, date.month - 1, date.day)),
     month: (month: number, width: keyof typeof months) =>
       months[width]().format(new Date(LEAP_YEAR, month - 1, 15)),
-    plant: (plant: Plant) => plantName(plant, language) ?? t('common.unknownPlant'),
+    plant: nameOf,
+    byName: perObject((plants: readonly Plant[]) =>
+      [...plants].sort((a, b) => collator().compare(nameOf(a), nameOf(b))),
+    ),
+    family(family: string) {
+      const known = FAMILIES.find((each) => each === family);
+      return known ? t(`plants.families.${known}`) : family;
+    },
     spacing: ({ placement, spacingInRow, spacingBetweenRows }: Plant) =>
       placement === 'single' ? length(spacingInRow) : size(spacingInRow, spacingBetweenRows),
     /** `Lettuce × 3`, since plant names have no plurals. */
     times: (name: string, count: number) => (count === 1 ? name : `${name} × ${amounts().format(count)}`),
-    compare: (a: string, b: string) => collator().compare(a, b),
+    /** The first few, for a line that has little room. */
+    list: (names: readonly string[]) =>
+      names.slice(0, MAX_LISTED).join(', ') + (names.length > MAX_LISTED ? '…' : ''),
   };
 }
 

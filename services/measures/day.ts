@@ -28,3 +28,7 @@ export const earlierOf = (a: Day, b: Day): Day => (a < b ? a : b);
 export const LEAP_YEAR = 2024;
 
 export const mostDaysIn = (month: number): number => new Date(LEAP_YEAR, month, 0).getDate();
+
+/** A day past the month's end means its last one: 29 February is the 28th in most years. */
+export const dayIn = (year: number, month: number, day: number): Day =>
+  earlierOf(toDay(new Date(year, month - 1, day)), toDay(new Date(year, month, 0)));

@@ -37,6 +37,28 @@ export type GrowthForm = (typeof GROWTH_FORMS)[number];
 /** Matches no other family in crop rotation, not even itself. */
 export const UNKNOWN_FAMILY = 'unknown';
 
+export const FAMILIES = [
+  UNKNOWN_FAMILY,
+  'Amaranthaceae',
+  'Amaryllidaceae',
+  'Apiaceae',
+  'Asparagaceae',
+  'Asteraceae',
+  'Boraginaceae',
+  'Brassicaceae',
+  'Caprifoliaceae',
+  'Convolvulaceae',
+  'Cucurbitaceae',
+  'Fabaceae',
+  'Lamiaceae',
+  'Malvaceae',
+  'Poaceae',
+  'Polygonaceae',
+  'Rosaceae',
+  'Solanaceae',
+  'Tropaeolaceae',
+] as const;
+
 const weekSchema = z.int().min(MIN_WEEK).max(MAX_WEEK);
 
 /** Weeks from the last frost, negative before it. Both ends are included. */
@@ -71,9 +93,14 @@ export const plantSchema = z.object({
   photoUri: z.string().nullable(),
   /** Catalogue plants only. A custom plant shows its photo or its category's icon. */
   picture: pictureSchema.optional(),
+  /** A deleted custom plant that history still refers to. */
+  isDeleted: z.boolean().optional(),
 });
 export type Plant = z.infer<typeof plantSchema>;
 
 /** A custom plant is named in one language only, and shows that name in all of them. */
 export const plantName = (plant: Plant, language: Language): string | undefined =>
   plant.names[language] || Object.values(plant.names).find(Boolean);
+
+export const periodsOf = ({ periods }: Plant): { task: Task; period: Period }[] =>
+  TASKS.flatMap((task) => (periods[task] ? { task, period: periods[task] } : []));

@@ -14,11 +14,15 @@ function overfills(before: Draft, after: Draft): boolean {
 /** Nothing stays selected that is not shown, and no tool stays open that has nothing to work on. */
 export function tidyState(state: PlanState): PlanState {
   const selected = selectedOf(state);
-  const needsSelection = state.tool.name === 'nudge' || state.tool.name === 'repeat';
+  const { tool } = state;
+  const isIdle =
+    tool.name === 'place'
+      ? state.catalogue.get(tool.plantId).isDeleted
+      : (tool.name === 'nudge' || tool.name === 'repeat') && !selected.length;
   return {
     ...state,
     selection: selected.length === state.selection.size ? state.selection : idsOf(selected),
-    tool: needsSelection && !selected.length ? SELECT_TOOL : state.tool,
+    tool: isIdle ? SELECT_TOOL : tool,
   };
 }
 

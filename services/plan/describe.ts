@@ -1,5 +1,7 @@
+import { selectionAdviceOf } from './advice';
 import { groupBy, unique } from '../collections';
 import type { Format } from '../i18n/format';
+import type { PairingKind } from '../model/pairing';
 import type { Planting } from '../model/planting';
 import { isRound } from '../placement/rows';
 import { totalCount } from '../rules/count';
@@ -10,12 +12,7 @@ import { selectionBoxOf } from './handles';
 import { misfitsOf, selectedOf } from './selectors';
 import type { PlanState } from './state';
 
-const MAX_NAMES = 3;
-
 type Plan = Pick<PlanState, 'catalogue'>;
-
-const listOf = (names: readonly string[]) =>
-  [...names.slice(0, MAX_NAMES), ...(names.length > MAX_NAMES ? ['…'] : [])].join(', ');
 
 /** `Lettuce × 3`, or `Tomato, Basil × 2`. */
 export function nameOf(format: Format, { catalogue }: Plan, plantings: readonly Planting[]): string {
@@ -47,7 +44,7 @@ function reasonFor(format: Format, state: PlanState, misfits: readonly Misfit[])
     const sizes = tooBroadFor(state.draft.outline.vertices, planting);
     if (sizes) return t('plan.misfit.tooBroad', { needs: length(sizes.needsCm), has: length(sizes.hasCm) });
   }
-  const names = listOf(unique(misfits.flatMap(({ overlapped }) => overlapped).map(plantOf)));
+  const names = format.list(unique(misfits.flatMap(({ overlapped }) => overlapped).map(plantOf)));
   const crossesEdge = misfits.some((misfit) => misfit.crossesEdge);
   if (!names) return t('plan.misfit.crossesEdge');
   return t(crossesEdge ? 'plan.misfit.both' : 'plan.misfit.overlaps', { names });
@@ -75,7 +72,12 @@ export function selectionSummary(format: Format, state: PlanState): string {
   return [sizeText(format, selected), ...(angle === null ? [] : [format.angle(angle)]), fit].join(' · ');
 }
 
-/** What a screen reader hears after an edit: what is selected, where it is, and whether it fits. */
+export function neighbourNames(format: Format, state: PlanState, kind: PairingKind): string {
+  const links = selectionAdviceOf(state).links.filter(({ pairing }) => pairing.kind === kind);
+  return format.list(unique(links.map(({ other }) => format.plant(state.catalogue.get(other.plantId)))));
+}
+
+/** What a screen reader hears after an edit: what is selected, where it is, whether it fits, and who is next to it. */
 export function spokenResult(format: Format, state: PlanState): string {
   const selected = selectedOf(state);
   const about = selected.length
@@ -85,5 +87,9 @@ export function spokenResult(format: Format, state: PlanState): string {
         selectionSummary(format, state),
       ]
     : [format.t('plan.select.none')];
-  return [...about, misfitText(format, state)].filter(Boolean).join('. ');
+  const neighbours = (['bad', 'good'] as const).map((kind) => {
+    const names = neighbourNames(format, state, kind);
+    return names && `${format.t(`plants.neighbours.${kind}`)}: ${names}`;
+  });
+  return [...about, misfitText(format, state), ...neighbours].filter(Boolean).join('. ');
 }

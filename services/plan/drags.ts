@@ -1,11 +1,13 @@
 import memoizeOne from 'memoize-one';
 
+import { lazy } from '../lazy';
+import { adviceInHand } from './advice';
 import type { Drag, Press } from '../canvas/surface';
 import { SNAP_REACH_PX } from '../canvas/thresholds';
 import { idsOf, minBy } from '../collections';
 import { inWholeCells, moveAll, resizeArea, ROTATE_STEP_DEG, rotateAll } from './edits';
 import type { Lifted, Preview, ReshapePreview } from './preview';
-import { groundOf, plantingDateOf, shownOf } from './selectors';
+import { groundOf, plantingDateOf, shownSetOf } from './selectors';
 import type { PlanState } from './state';
 import { degreesOf, normalizeDegrees, rotate } from '../geometry/angle';
 import { boxAround, boxCenter, boxCorners, growBox } from '../geometry/box';
@@ -32,7 +34,15 @@ function lift(
 ): { ground: Ground; holdAs(plantings: Planting[]): Lifted } {
   const ids = idsOf(group);
   const ground = groundWithout(groundOf(state), ids);
-  return { ground, holdAs: (plantings) => ({ ids, plantings, misfits: findMisfits(ground, plantings) }) };
+  return {
+    ground,
+    holdAs: (plantings) => ({
+      ids,
+      plantings,
+      misfits: findMisfits(ground, plantings),
+      advice: lazy(() => adviceInHand(state, ground, plantings)),
+    }),
+  };
 }
 
 /** The narrower open gap on each axis. */
@@ -109,7 +119,7 @@ export function resizeDrag(state: PlanState, area: Planting, side: Point, press:
 }
 
 export function boxDrag(state: PlanState, press: Press): Drag<Preview> {
-  const shown = new Set(shownOf(state));
+  const shown = shownSetOf(state);
   return ({ point }) => {
     // A stroke along a row is a box too, however thin.
     const box = growBox(boxAround([press.point, point]), TOLERANCE_CM);

@@ -1,7 +1,9 @@
+import { adviceOf } from './advice';
 import { handlesOf, type Handle } from './handles';
-import { groundOf, plantingDateOf, selectedOf, shownOf } from './selectors';
+import { groundOf, plantingDateOf, selectedOf, shownSetOf } from './selectors';
 import type { PlanState } from './state';
-import type { View } from '../canvas/camera';
+import { placeSymbols, SYMBOL_PX } from './symbols';
+import { screenDistance, toScreen, type View } from '../canvas/camera';
 import type { Touch } from '../canvas/surface';
 import { TARGET_RADIUS_PX } from '../canvas/thresholds';
 import { minBy } from '../collections';
@@ -11,6 +13,11 @@ import { signedDistance } from '../geometry/footprint';
 import { distance, subtract } from '../geometry/point';
 import type { Planting } from '../model/planting';
 import { footprintOf, sizeOf } from '../rules/footprint';
+
+/** Symbols and frames lie on plantings, which must stay easy to select, so their targets are kept small. */
+const SYMBOL_REACH_PX = SYMBOL_PX / 2 + 2;
+const FRAME_REACH_PX = 4;
+const BODY_RADIUS_PX = 10;
 
 /** A planting's target is its own outline, widened to 44 points where it is narrower than that. */
 function isOnTarget(planting: Planting, { point, pxPerCm }: Touch): boolean {
@@ -25,7 +32,7 @@ function targetsAt(state: PlanState, touch: Touch): Planting[] {
   return groundOf(state)
     .within(boxAt(touch.point, (Math.SQRT2 * TARGET_RADIUS_PX) / touch.pxPerCm))
     .map(({ planting }) => planting)
-    .filter((planting) => isOnTarget(planting, touch) && shownOf(state).includes(planting));
+    .filter((planting) => isOnTarget(planting, touch) && shownSetOf(state).has(planting));
 }
 
 /** The planting under a touch, or else the nearest whose target it is on. Of overlapping ones, the most central. */
@@ -50,4 +57,24 @@ export function handleAt(state: PlanState, view: View, touch: Touch): Handle | u
   const handle = minBy(handles, ({ at }) => distance(at, touch.point));
   if (!handle || distance(handle.at, touch.point) * touch.pxPerCm > TARGET_RADIUS_PX) return undefined;
   return handle.kind === 'resize' && isOnSelection(state, touch) ? undefined : handle;
+}
+
+/** The plantings that the symbol under a touch is about. */
+export function symbolAt(state: PlanState, view: View, { point }: Touch): readonly Planting[] | undefined {
+  const touched = toScreen(view.camera, point);
+  return placeSymbols(adviceOf(state), view).find(({ at }) => screenDistance(at, touched) <= SYMBOL_REACH_PX)
+    ?.plantings;
+}
+
+function isOnFrame(state: PlanState, planting: Planting, { point, pxPerCm }: Touch): boolean {
+  const { width, depth } = sizeOf(planting);
+  const hasBody = (Math.min(width, depth) / 2) * pxPerCm >= BODY_RADIUS_PX + FRAME_REACH_PX;
+  const isOnOutline = Math.abs(signedDistance(footprintOf(planting), point)) * pxPerCm <= FRAME_REACH_PX;
+  return hasBody && isOnOutline && adviceOf(state).links.some((link) => link.planting === planting);
+}
+
+export function frameAt(state: PlanState, touch: Touch): readonly Planting[] | undefined {
+  const near = groundOf(state).within(boxAt(touch.point, FRAME_REACH_PX / touch.pxPerCm));
+  const framed = near.map(({ planting }) => planting).filter((planting) => isOnFrame(state, planting, touch));
+  return framed.length ? framed : undefined;
 }

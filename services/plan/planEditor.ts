@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createCanvas, openView, previewOf, type Canvas } from '../canvas/canvas';
+import { createCanvas, previewOf, type Canvas } from '../canvas/canvas';
 import { findBed } from '../garden/beds';
 import type { GardenStore } from '../garden/gardenStore';
 import { dropDraft, keepDraft, savePlan } from '../garden/plans';
@@ -66,10 +66,10 @@ export function createPlanEditor(bed: Bed, services: PlanEditorServices): PlanEd
 
   const canvas: Canvas<Preview> = createCanvas({
     content: () => boxAround(getState().draft.outline.vertices),
-    grab: (press) => dragFrom(getState(), openView(canvas.store.getState()), press),
+    grab: (press) => dragFrom(getState(), canvas.store.getState(), press),
     drop: (preview) => run(commandForDrop(preview)),
     tap(press) {
-      const command = commandForTap(getState(), openView(canvas.store.getState()), press);
+      const command = commandForTap(getState(), canvas.store.getState(), press);
       if (command) run(command);
     },
   });

@@ -1,3 +1,4 @@
+import type { Advice } from './advice';
 import type { Selection } from './state';
 import type { Box } from '../geometry/box';
 import type { Point } from '../geometry/point';
@@ -13,6 +14,8 @@ export interface Lifted {
   /** As they would be if they were dropped now. */
   readonly plantings: readonly Planting[];
   readonly misfits: readonly Misfit[];
+  /** Worked out only when it is drawn, which is not for every move. */
+  advice(): Advice;
 }
 
 export interface MovePreview extends Lifted {

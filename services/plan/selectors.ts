@@ -1,10 +1,12 @@
 import memoizeOne from 'memoize-one';
 
-import { byId } from '../collections';
+import type { Catalogue } from '../catalogue/catalogue';
+import { byId, unique } from '../collections';
 import { changesBetween, isEmpty, samePlanting, type Draft, type DraftChanges } from './draft';
 import type { Origin } from './edits';
 import type { PlanState, Selection } from './state';
 import type { Day } from '../measures/day';
+import type { Plant } from '../model/plant';
 import type { Planting } from '../model/planting';
 import { findMisfits } from '../rules/fit';
 import { createGround, type Ground } from '../rules/ground';
@@ -32,6 +34,17 @@ const notFinishedBy = memoizeOne((plantings: readonly Planting[], day: Day) =>
 export const shownOf = (state: PlanState): readonly Planting[] =>
   notFinishedBy(state.draft.plantings, plantingDateOf(state));
 
+const toSet = memoizeOne((plantings: readonly Planting[]) => new Set(plantings));
+
+export const shownSetOf = (state: PlanState): ReadonlySet<Planting> => toSet(shownOf(state));
+
+const plantsOf = memoizeOne((plantings: readonly Planting[], catalogue: Catalogue) =>
+  unique(plantings.map(({ plantId }) => plantId).reverse()).map(catalogue.get),
+);
+
+/** The different plants on the plan, the latest first. */
+export const bedPlantsOf = (state: PlanState): readonly Plant[] => plantsOf(shownOf(state), state.catalogue);
+
 const pick = memoizeOne((plantings: readonly Planting[], ids: Selection) =>
   plantings.filter(({ id }) => ids.has(id)),
 );
@@ -45,7 +58,7 @@ export const changesOf = ({ saved, draft }: PlanState): DraftChanges => compare(
 export const hasChanges = (state: PlanState): boolean => !isEmpty(changesOf(state));
 
 /** Makes a selector from a local rule, which is set up anew whenever one of its inputs changes. */
-function findingsOf<Inputs extends unknown[], Finding>(
+export function findingsOf<Inputs extends unknown[], Finding>(
   inputsOf: (state: PlanState) => [...Inputs],
   setUp: (...inputs: Inputs) => LocalRule<Finding>,
 ): (state: PlanState) => readonly Finding[] {

@@ -1,23 +1,28 @@
+import type { Catalogue } from '../catalogue/catalogue';
 import { unique } from '../collections';
-import { shownOf } from './selectors';
-import type { PlanState } from './state';
 import type { Plant } from '../model/plant';
+import type { Calendar } from '../rules/calendar';
+import { suggest } from '../rules/suggestions';
 
-const LENGTH = 8;
+const LENGTH = 7;
 const MAX_RECENT = 3;
 
-/** What most first beds hold. */
-const STAPLES = ['tomato', 'lettuce', 'carrot', 'basil', 'radish', 'strawberry', 'bush-bean', 'marigold'];
+/** What most first beds hold. They lead wherever nothing else decides. */
+const STAPLES = ['tomato', 'lettuce', 'carrot', 'basil', 'radish', 'strawberry', 'marigold'];
 
-/** The plants that are one tap away: the latest ones of this bed, then suggestions. */
-export function shortlistOf(state: PlanState): Plant[] {
-  const recent = unique(
-    shownOf(state)
-      .map(({ plantId }) => plantId)
-      .reverse(),
-  ).slice(0, MAX_RECENT);
-  return unique([...recent, ...STAPLES])
-    .filter(state.catalogue.has)
-    .slice(0, LENGTH)
-    .map(state.catalogue.get);
+/** The plants that are one tap away: the latest ones of this bed, then the best suggestions. */
+export function shortlist(
+  catalogue: Catalogue,
+  bedPlants: readonly Plant[],
+  calendar: Calendar | null,
+): Plant[] {
+  const recent = bedPlants.filter(({ isDeleted }) => !isDeleted).slice(0, MAX_RECENT);
+  const species = unique([
+    ...STAPLES.map(catalogue.get),
+    ...catalogue.plants.filter(({ parentSpeciesId }) => !parentSpeciesId),
+  ]);
+  return unique([...recent, ...suggest(species, bedPlants, calendar).map(({ plant }) => plant)]).slice(
+    0,
+    LENGTH,
+  );
 }

@@ -22,7 +22,8 @@ export const SELECT_TOOL: Tool = { name: 'select' };
 /** What is open over the plan. */
 export type Sheet =
   | { readonly name: 'picker' | 'more' | 'list' | 'menu' | 'help' | 'size' | 'position' }
-  | { readonly name: 'repeat'; readonly options: RepeatOptions };
+  | { readonly name: 'repeat'; readonly options: RepeatOptions }
+  | { readonly name: 'advice'; readonly ids: Selection };
 
 /** What the last Duplicate did, so that the next one can carry on. */
 export interface Trail {

@@ -1,9 +1,10 @@
+import { openSheet } from './commands/modes';
 import { boxDrag, moveDrag, resizeDrag, rotateDrag } from './drags';
 import { copyAll } from './edits';
-import { handleAt, isOnSelection, plantingAt } from './hitTest';
+import { frameAt, handleAt, isOnSelection, plantingAt, symbolAt } from './hitTest';
 import type { Preview } from './preview';
 import type { Command, PlanState } from './state';
-import type { View } from '../canvas/camera';
+import { openView, type CanvasState } from '../canvas/canvas';
 import type { Drag, Press } from '../canvas/surface';
 import { SNAP_REACH_PX } from '../canvas/thresholds';
 import { idsOf } from '../collections';
@@ -19,10 +20,14 @@ import { isTaken } from '../rules/ground';
 
 const isGathering = ({ tool }: PlanState, { shift }: Press) => tool.name === 'multiSelect' || shift;
 
-export function commandForTap(state: PlanState, view: View, press: Press): Command | null {
+export function commandForTap(state: PlanState, view: CanvasState<Preview>, press: Press): Command | null {
   // A handle is for dragging, so a tap on it does nothing, unless it hides a planting that the tap was meant for.
   const isOnPlanting = isTaken(groundOf(state), press.point, onwardsFrom(plantingDateOf(state)));
-  if (!isOnPlanting && handleAt(state, view, press)) return null;
+  if (!isOnPlanting && handleAt(state, openView(view), press)) return null;
+  const explained = isGathering(state, press)
+    ? undefined
+    : (symbolAt(state, view, press) ?? (state.tool.name === 'place' ? undefined : frameAt(state, press)));
+  if (explained) return openSheet({ name: 'advice', ids: idsOf(explained) });
   if (state.tool.name === 'place')
     return placeAt(state.tool.plantId, press.point, SNAP_REACH_PX / press.pxPerCm);
 
@@ -31,9 +36,9 @@ export function commandForTap(state: PlanState, view: View, press: Press): Comma
   return planting ? select(idsOf([planting])) : clearSelection;
 }
 
-export function dragFrom(state: PlanState, view: View, press: Press): Drag<Preview> | null {
+export function dragFrom(state: PlanState, view: CanvasState<Preview>, press: Press): Drag<Preview> | null {
   const selected = selectedOf(state);
-  const handle = handleAt(state, view, press);
+  const handle = handleAt(state, openView(view), press);
   if (handle?.kind === 'rotate') return rotateDrag(state, selected, press);
   if (handle && selected[0]) return resizeDrag(state, selected[0], handle.side, press);
 

@@ -12,11 +12,11 @@ export interface Size {
   readonly depth: number;
 }
 
-export function sizeOf({ polygon, spacing }: Planting): Size {
+export const sizeOf = perObject(({ polygon, spacing }: Planting): Size => {
   if (!polygon) return { width: spacing.inRow, depth: spacing.inRow };
   const box = boxAround(polygon);
   return { width: boxWidth(box), depth: boxHeight(box) };
-}
+});
 
 /** An upright rectangle around the origin: the form in which an area is stored. */
 export const rectangleOf = ({ width, depth }: Size): Polygon =>

@@ -11,6 +11,8 @@ export function createRegistry<Editor extends object & Closable>() {
       editors.set(key, editor);
       return editor;
     },
+    find: (key: string): Editor | undefined => editors.get(key),
+    all: (): Editor[] => [...editors.values()],
     close(key: string): void {
       editors.get(key)?.dispose?.();
       editors.delete(key);

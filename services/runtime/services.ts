@@ -1,4 +1,5 @@
 import type { Entitlement } from './entitlement';
+import type { PhotoStore, PickPhoto } from './photos';
 import type { DeviceLocale } from '../i18n/locale';
 import type { ArchiveServices } from '../storage/gardenArchive';
 
@@ -7,6 +8,10 @@ export interface Services extends ArchiveServices {
   readonly now: () => Date;
   readonly locales: () => readonly DeviceLocale[];
   readonly hapticTick: () => void;
+  readonly pickPhoto: PickPhoto;
+  readonly photoStore: PhotoStore;
+  /** Opens the system's settings for the app. A browser has none. */
+  readonly openSettings?: () => void;
   readonly entitlement?: Entitlement;
   /** Enlarges text on top of the system's setting, which a browser does not report. */
   readonly textScale?: number;

@@ -1,3 +1,6 @@
+import { DEV_URL } from '../../playwright.config';
+import { single } from '../support/records';
+import { centerOf } from './support/fingers';
 import { expect, test } from './support/test';
 
 test('acceptance check 1: a fresh install shows the empty state and Create bed', async ({ gardener }) => {
@@ -45,6 +48,38 @@ test('acceptance check 5: a 30 × 20 cm carrot area counts 24', async ({ gardene
   await gardener.tapAt(100, 50);
   await expect(gardener.panel()).toContainText('Carrot × 24');
   await expect(gardener.panel()).toContainText('30 × 20 cm');
+});
+
+test('acceptance check 6: a bad neighbour gets a red frame with ✕, and a tap explains it', async ({
+  gardener,
+  page,
+}) => {
+  await gardener.openPlan([single('potato', 30, 50, 50)]);
+  await gardener.arm('Tomato');
+  await gardener.tapAt(92, 50);
+  await expect(page.getByTestId('frame-bad')).toHaveAttribute('stroke', '#FF8A7A');
+  await gardener.fingers.tap(await centerOf(page.getByTestId('symbol-bad')));
+  await expect(gardener.dialog()).toContainText(/Potato and Tomato: poor neighbours.*blight/);
+});
+
+test.describe(() => {
+  test.use({ baseURL: DEV_URL });
+
+  test('acceptance check 11: with photos denied, a custom plant is saved with its category icon', async ({
+    gardener,
+  }) => {
+    await gardener.open('/beds/bed?photos=denied', {});
+    await gardener.press('Add plant', 'Add your own plant');
+    await gardener.type('Name', 'Shiso');
+    await gardener.choose('Herb');
+    await gardener.press('Choose a photo');
+    await expect(gardener.page.getByText('You can allow it in the system settings.')).toBeVisible();
+    await gardener.press('Save');
+    await expect(gardener.panel().getByTestId('category-icon-herb')).toBeVisible();
+    await expect
+      .poll(() => gardener.stored('plants.custom'))
+      .toMatchObject([{ names: { en: 'Shiso' }, photoUri: null }]);
+  });
 });
 
 test('acceptance check 12: overlapping plantings are hatched and Save is off', async ({ gardener, page }) => {

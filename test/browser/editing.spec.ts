@@ -52,7 +52,7 @@ for (const [name, interrupt] of Object.entries(INTERRUPTIONS)) {
 
 test('a pinch zooms and places nothing, and Fit to screen comes back', async ({ gardener, page }) => {
   await gardener.openPlan([lettuce(80, 50)]);
-  await gardener.press('Place Basil');
+  await gardener.arm('Basil');
   const soilWidth = async () => Math.round((await page.getByTestId('bed-soil').boundingBox()).width);
   const fitted = await soilWidth();
   const [first, second, spread] = [

@@ -57,6 +57,24 @@ export const aHarvest = (planting, fields = {}) => ({
   ...fields,
 });
 
+export const aCustomPlant = (fields = {}) => ({
+  id: 'yacon',
+  isCustom: true,
+  names: { es: 'Yacón' },
+  category: 'vegetable',
+  family: 'unknown',
+  parentSpeciesId: null,
+  placement: 'single',
+  spacingInRow: 40,
+  spacingBetweenRows: 40,
+  heightCm: 150,
+  nutrientDemand: 'medium',
+  sun: 'full',
+  periods: { sowIndoor: null, sowDirect: null, transplant: null, harvest: null },
+  photoUri: null,
+  ...fields,
+});
+
 export const SETTINGS = {
   language: 'en',
   units: 'metric',

@@ -13,6 +13,8 @@ export const testServices = (garden = undefined, overrides = {}) => ({
   newId: () => `id-${++lastId}`,
   locales: () => [{ languageCode: 'en', regionCode: 'GB', measurementSystem: 'uk' }],
   hapticTick() {},
+  pickPhoto: async () => 'denied',
+  photoStore: { keep: async () => {}, locate: async () => null, remove: async () => {} },
   ...overrides,
 });
 

@@ -9,22 +9,24 @@ import { openView } from '@/services/canvas/canvas';
 import { idsOf } from '@/services/collections';
 import { PLAN_COLORS } from '@/services/drawing/ink';
 import { placeLabels } from '@/services/drawing/labels';
-import type { Scene } from '@/services/drawing/scene';
 import { nameOf } from '@/services/plan/describe';
 import { handlesOf } from '@/services/plan/handles';
 import { showsHandles } from '@/services/plan/hitTest';
+import type { Scene } from '@/services/plan/scene';
 import { groundOf } from '@/services/plan/selectors';
+import type { PlanSymbol } from '@/services/plan/symbols';
 
 import { Handles, handleSpot } from './Handles';
+import { Symbols } from './Symbols';
 
-/** What lies over the drawing: handles, and the names that make way for them. */
-export const Annotations = memo(function Annotations({
-  scene,
-  view,
-}: {
+interface Props {
   readonly scene: Scene;
+  readonly symbols: readonly PlanSymbol[];
   readonly view: View;
-}) {
+}
+
+/** What lies over the drawing: symbols, handles, and the names that make way for them. */
+export const Annotations = memo(function Annotations({ scene, symbols, view }: Props) {
   const format = useFormat();
   const catalogue = usePlan((state) => state.catalogue);
   const coveredPx = usePlanCanvas((state) => state.coveredPx);
@@ -37,11 +39,12 @@ export const Annotations = memo(function Annotations({
     selection: idsOf(scene.selected),
     view,
     fontPx: useCanvasFontPx('tiny'),
-    taken: handles.map((handle) => handleSpot(handle, view.camera)),
+    taken: [...symbols, ...handles.map((handle) => handleSpot(handle, view.camera))],
     textOf: (planting) => nameOf(format, { catalogue }, [planting]),
   });
   return (
     <>
+      <Symbols symbols={symbols} />
       <Handles handles={handles} camera={view.camera} />
       {labels.map((label) => (
         <NativeView key={label.id} style={placedAt(label)}>

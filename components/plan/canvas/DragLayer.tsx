@@ -5,9 +5,11 @@ import { OWN_LAYER } from '@/components/canvas/CameraLayer';
 import { Drawing, Inks } from '@/components/canvas/Inks';
 import { layout } from '@/components/ui/theme';
 import { usePlanCanvas } from '@/hooks/usePlan';
+import { useRestingScene } from '@/hooks/useRestingScene';
 import { previewOf } from '@/services/canvas/canvas';
 import { drawFeedback } from '@/services/drawing/feedback';
 import { liftedOf } from '@/services/plan/preview';
+import { framesOf } from '@/services/rules/neighbours';
 
 import { DragSample, useDragSample } from './DragSample';
 import { LiftedPlantings } from './LiftedPlantings';
@@ -24,7 +26,8 @@ function InHand() {
 function Feedback() {
   const sample = useDragSample();
   const preview = previewOf(sample);
-  return preview && <Inks inks={drawFeedback(preview, sample)} />;
+  const frames = framesOf(useRestingScene().advice.links);
+  return preview && <Inks inks={drawFeedback(preview, frames, sample)} />;
 }
 
 /** All that shows only during a drag. */

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/canvas/Badge';
 import { placedAt } from '@/components/canvas/Pill';
 import { toScreen, type Camera } from '@/services/canvas/camera';
-import type { Spot } from '@/services/drawing/crowding';
+import type { Spot } from '@/services/canvas/crowding';
 import { PLAN_COLORS } from '@/services/drawing/ink';
 import { degreesOf } from '@/services/geometry/angle';
 import { distance, midpoint, subtract, type Point } from '@/services/geometry/point';

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 
 import { CameraLayer } from '@/components/canvas/CameraLayer';
 import { Drawing, Inks } from '@/components/canvas/Inks';
+import { OwnPlantPictures } from '@/components/canvas/OwnPlantPictures';
 import { usePlanEditor } from '@/contexts/planEditor';
 import { useDrawnView, type CameraOf } from '@/hooks/useDrawnView';
 import { usePlan } from '@/hooks/usePlan';
@@ -52,6 +53,7 @@ export function LiftedPlantings({ plantings }: Props) {
         <Verdict plantings={plantings} view={view} />
         <Inks inks={outlines} />
       </Drawing>
+      <OwnPlantPictures plantings={plantings} view={view} />
     </CameraLayer>
   );
 }

@@ -3,6 +3,7 @@ import { memo, useMemo } from 'react';
 import { BedGround } from '@/components/canvas/BedGround';
 import { CameraLayer } from '@/components/canvas/CameraLayer';
 import { Drawing, Inks } from '@/components/canvas/Inks';
+import { OwnPlantPictures } from '@/components/canvas/OwnPlantPictures';
 import { usePlanEditor } from '@/contexts/planEditor';
 import { liveCamera, useDrawnView } from '@/hooks/useDrawnView';
 import { usePlan } from '@/hooks/usePlan';
@@ -10,6 +11,7 @@ import { useRestingScene } from '@/hooks/useRestingScene';
 import { drawPlantings } from '@/services/drawing/plants';
 import { drawMarks } from '@/services/drawing/scene';
 import { boxAround } from '@/services/geometry/box';
+import { placeSymbols } from '@/services/plan/symbols';
 
 import { Annotations } from './Annotations';
 import { BedMeasures } from './BedMeasures';
@@ -26,12 +28,13 @@ export const StillLayer = memo(function StillLayer() {
     liveCamera,
   );
 
-  const { plantings, proposed } = scene;
+  const { plantings, proposed, advice } = scene;
   const plants = useMemo(
     () => drawPlantings([...plantings, ...proposed], catalogue, view),
     [plantings, proposed, catalogue, view],
   );
-  const marks = useMemo(() => drawMarks(scene, view), [scene, view]);
+  const symbols = useMemo(() => placeSymbols(advice, view), [advice, view]);
+  const marks = useMemo(() => drawMarks(scene, symbols, view), [scene, symbols, view]);
   return (
     <CameraLayer canvas={canvas} cameraOf={liveCamera} drawn={view.camera}>
       <BedMeasures outline={outline} view={view} />
@@ -40,7 +43,8 @@ export const StillLayer = memo(function StillLayer() {
         <Inks inks={plants} />
         <Inks inks={marks} />
       </Drawing>
-      <Annotations scene={scene} view={view} />
+      <OwnPlantPictures plantings={plantings} view={view} />
+      <Annotations scene={scene} symbols={symbols} view={view} />
     </CameraLayer>
   );
 });

@@ -1,6 +1,5 @@
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useShallow } from 'zustand/react/shallow';
 
 import { PlantPicture } from '@/components/plants/PlantPicture';
 import { Button } from '@/components/ui/Button';
@@ -9,11 +8,14 @@ import { RADIUS } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormat } from '@/contexts/format';
 import { usePlanEditor } from '@/contexts/planEditor';
+import { useCalendar } from '@/hooks/useCalendar';
+import { useCatalogue } from '@/hooks/useGarden';
 import { usePlan } from '@/hooks/usePlan';
 import type { Plant } from '@/services/model/plant';
 import { openSheet } from '@/services/plan/commands/modes';
 import { arm } from '@/services/plan/commands/place';
-import { shortlistOf } from '@/services/plan/shortlist';
+import { bedPlantsOf } from '@/services/plan/selectors';
+import { shortlist } from '@/services/plan/shortlist';
 
 const Shortcut = memo(function Shortcut({ plant }: { readonly plant: Plant }) {
   const format = useFormat();
@@ -36,7 +38,10 @@ const Shortcut = memo(function Shortcut({ plant }: { readonly plant: Plant }) {
 export function AddPanel() {
   const { t } = useFormat();
   const { run } = usePlanEditor();
-  const plants = usePlan(useShallow(shortlistOf));
+  const catalogue = useCatalogue();
+  const calendar = useCalendar();
+  const bedPlants = usePlan(bedPlantsOf);
+  const plants = useMemo(() => shortlist(catalogue, bedPlants, calendar), [catalogue, bedPlants, calendar]);
   return (
     <View style={styles.panel}>
       <ScrollView horizontal showsHorizontalScrollIndicator={false}>

@@ -9,6 +9,7 @@ import { selectionSummary } from '@/services/plan/describe';
 
 import { PanelHeading } from './PanelHeading';
 import { Action, SelectionActions } from './SelectionActions';
+import { SelectionChips } from './SelectionChips';
 
 export function SelectionPanel() {
   const format = useFormat();
@@ -23,6 +24,7 @@ export function SelectionPanel() {
   };
   return (
     <>
+      <SelectionChips />
       <PanelHeading plant={plant} title={name} detail={summary} {...sizing}>
         <Action icon="rotate-right-variant" text="90°" label={t('plan.quarterTurn')} command={rotateBy(90)} />
         <IconButton icon="close" label={t('plan.select.clear')} onPress={() => run(clearSelection)} />

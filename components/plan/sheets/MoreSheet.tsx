@@ -1,9 +1,11 @@
+import { router } from 'expo-router';
+
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { useFormat } from '@/contexts/format';
 import { usePlanEditor } from '@/contexts/planEditor';
 import { useSelection } from '@/hooks/usePlan';
-import { openSheet } from '@/services/plan/commands/modes';
+import { closeSheet, openSheet } from '@/services/plan/commands/modes';
 import { removeSelection } from '@/services/plan/commands/remove';
 import { straighten } from '@/services/plan/commands/reshape';
 import { selectAlike } from '@/services/plan/commands/select';
@@ -12,9 +14,15 @@ import { sharedAngle } from '@/services/rules/footprint';
 export function MoreSheet() {
   const { t } = useFormat();
   const { run, copy } = usePlanEditor();
-  const { name, selected, hasOnlyAreas } = useSelection();
+  const { name, plant, selected, hasOnlyAreas } = useSelection();
+  const isOnePlant = selected.every(({ plantId }) => plantId === plant?.id);
+  function showPlant() {
+    run(closeSheet);
+    router.push(`/plants/${plant?.id}`);
+  }
   return (
     <Sheet title={name}>
+      {isOnePlant && <Row icon="information-outline" title={t('plan.plantDetails')} onPress={showPlant} />}
       {hasOnlyAreas && (
         <Row icon="resize" title={t('plan.size.edit')} onPress={() => run(openSheet({ name: 'size' }))} />
       )}

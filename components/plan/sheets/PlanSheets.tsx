@@ -9,6 +9,7 @@ import { closeSheet } from '@/services/plan/commands/modes';
 import { canSave, hasChanges } from '@/services/plan/selectors';
 import type { Sheet } from '@/services/plan/state';
 
+import { AdviceSheet } from './AdviceSheet';
 import { HelpSheet } from './HelpSheet';
 import { MoreSheet } from './MoreSheet';
 import { OptionsSheet } from './OptionsSheet';
@@ -33,6 +34,8 @@ function contentOf(sheet: Sheet) {
       return <SizeSheet />;
     case 'position':
       return <PositionSheet />;
+    case 'advice':
+      return <AdviceSheet ids={sheet.ids} />;
     case 'repeat':
       return <RepeatSheet options={sheet.options} />;
   }

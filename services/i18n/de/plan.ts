@@ -98,4 +98,10 @@ export const plan: Translation['plan'] = {
     copies_one: '{{count, number}} Kopie',
     copies_other: '{{count, number}} Kopien',
   },
+  plantDetails: 'Pflanzenporträt',
+  advice: {
+    neighbours: 'Nachbarn',
+    good: '{{a}} und {{b}}: gute Nachbarn',
+    bad: '{{a}} und {{b}}: schlechte Nachbarn',
+  },
 };

@@ -96,4 +96,10 @@ export const plan = {
     copies_one: '{{count, number}} copy',
     copies_other: '{{count, number}} copies',
   },
+  plantDetails: 'Plant details',
+  advice: {
+    neighbours: 'Neighbours',
+    good: '{{a}} and {{b}}: good neighbours',
+    bad: '{{a}} and {{b}}: poor neighbours',
+  },
 } as const;

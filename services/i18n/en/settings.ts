@@ -11,6 +11,8 @@ export const settings = {
     month: 'Month',
     day: 'Day',
     hint: 'Sowing dates count from this day. No frost where you live? Enter the day that tender plants usually go out.',
+    missing: 'Set your last frost to see when to sow, plant out and harvest.',
+    set: 'Set frost date',
   },
   welcome: {
     title: 'Welcome to Hortelo',

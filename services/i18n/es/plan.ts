@@ -98,4 +98,10 @@ export const plan: Translation['plan'] = {
     copies_one: '{{count, number}} copia',
     copies_other: '{{count, number}} copias',
   },
+  plantDetails: 'Ficha de la planta',
+  advice: {
+    neighbours: 'Vecinas',
+    good: '{{a}} con {{b}}: buena asociación',
+    bad: '{{a}} con {{b}}: mala asociación',
+  },
 };

@@ -13,6 +13,8 @@ export const settings: Translation['settings'] = {
     month: 'Mes',
     day: 'Día',
     hint: 'Las fechas de siembra se calculan desde este día. ¿No hiela donde vives? Indica el día en que sueles sacar las plantas delicadas.',
+    missing: 'Indica tu última helada para saber cuándo sembrar, trasplantar y cosechar.',
+    set: 'Indicar helada',
   },
   welcome: {
     title: 'Te damos la bienvenida',

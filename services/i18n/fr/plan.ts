@@ -98,4 +98,10 @@ export const plan: Translation['plan'] = {
     copies_one: '{{count, number}} copie',
     copies_other: '{{count, number}} copies',
   },
+  plantDetails: 'Fiche de la plante',
+  advice: {
+    neighbours: 'Voisines',
+    good: '{{a}} et {{b}} : bonne association',
+    bad: '{{a}} et {{b}} : mauvaise association',
+  },
 };

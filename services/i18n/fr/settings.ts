@@ -13,6 +13,8 @@ export const settings: Translation['settings'] = {
     month: 'Mois',
     day: 'Jour',
     hint: 'Les dates de semis se calculent à partir de ce jour. Pas de gel chez vous ? Indiquez le jour où l’on sort d’habitude les plantes frileuses.',
+    missing: 'Indiquez votre dernière gelée pour savoir quand semer, repiquer et récolter.',
+    set: 'Indiquer la gelée',
   },
   welcome: {
     title: 'Bienvenue dans Hortelo',

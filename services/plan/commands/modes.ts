@@ -19,3 +19,5 @@ export const stepOut: Command = ({ tool }) =>
   tool.name === 'select' ? { selection: NO_SELECTION } : { tool: SELECT_TOOL };
 
 export const revealSelection: Command = ({ sheet }) => ({ sheet, reveal: true });
+
+export const explainSelection: Command = ({ selection }) => ({ sheet: { name: 'advice', ids: selection } });

@@ -1,4 +1,4 @@
-import type { ScreenPoint, Viewport } from '../canvas/camera';
+import type { ScreenPoint, Viewport } from './camera';
 import { boxContains, boxesMeet, type Box } from '../geometry/box';
 
 export interface Extent {
