@@ -11,5 +11,5 @@ export default {
   version,
   platforms: ['ios', 'android', 'web'],
   userInterfaceStyle: 'automatic',
-  web: { output: 'single', favicon: '../assets/favicon.png' },
+  web: { output: 'single', favicon: require.resolve('../assets/favicon.png') },
 } satisfies ExpoConfig;

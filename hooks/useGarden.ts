@@ -18,6 +18,9 @@ export const useCatalogue = () => useGarden(({ customPlants }) => catalogueWith(
 
 export const useBed = (bedId: string) => useGarden((garden) => findBed(garden, bedId));
 
+export const usePlanting = (plantingId?: string) =>
+  useGarden(({ plantings }) => plantings.find(({ id }) => id === plantingId));
+
 export const useBedPlantings = (bedId: string) =>
   useGarden(useShallow((garden: Garden) => plantingsIn(garden, bedId)));
 

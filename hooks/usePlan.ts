@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useFormat } from '@/contexts/format';
@@ -11,24 +10,17 @@ import { nameOf } from '@/services/plan/describe';
 import { createPlanEditor, type PlanEditor } from '@/services/plan/planEditor';
 import type { Preview } from '@/services/plan/preview';
 import { selectedOf } from '@/services/plan/selectors';
-import type { PlanState } from '@/services/plan/state';
+import type { Notice, PlanState } from '@/services/plan/state';
 
-/** The bed's editor, which is made on first use and lives until the gardener leaves the bed. */
-export function usePlanEditorOf(bed: Bed): PlanEditor {
+/** Gives a bed's editor, which is made on first use and lives until the gardener leaves the bed. */
+export function useOpenPlanEditor(): (bed: Bed) => PlanEditor {
   const { planEditors, garden, today, clipboard, services, messages, i18n } = useRuntime();
-  const [editor] = useState(() =>
+  const notify = (notice: Notice) =>
+    messages.toast(i18n.t(`plan.notice.${notice}`, { copies: MAX_COPIES, plantings: MAX_PLANTINGS }));
+  return (bed) =>
     planEditors.open(bed.id, () =>
-      createPlanEditor(bed, {
-        garden,
-        today,
-        clipboard,
-        newId: services.newId,
-        notify: (notice) =>
-          messages.toast(i18n.t(`plan.notice.${notice}`, { copies: MAX_COPIES, plantings: MAX_PLANTINGS })),
-      }),
-    ),
-  );
-  return editor;
+      createPlanEditor(bed, { garden, today, clipboard, newId: services.newId, notify }),
+    );
 }
 
 export function usePlan<Value>(select: (state: PlanState) => Value): Value {
@@ -37,12 +29,6 @@ export function usePlan<Value>(select: (state: PlanState) => Value): Value {
 
 export function usePlanCanvas<Value>(select: (state: CanvasState<Preview>) => Value): Value {
   return useStore(usePlanEditor().canvas.store, select);
-}
-
-export function useSavePlan(): () => void {
-  const { messages, i18n } = useRuntime();
-  const editor = usePlanEditor();
-  return async () => messages.toast(i18n.t((await editor.save()) ? 'common.saved' : 'storage.writeFailed'));
 }
 
 /** The selected plantings, with the name and the picture that stand for them. */

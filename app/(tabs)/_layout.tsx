@@ -1,1 +1,1 @@
-export { Slot as default } from 'expo-router';
+export { TabLayout as default } from '@/components/shell/TabLayout';

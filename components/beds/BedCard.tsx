@@ -9,10 +9,12 @@ import { RADIUS, themedStyles, TOUCH_TARGET } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormat } from '@/contexts/format';
 import { useBedPlantings, useGarden } from '@/hooks/useGarden';
+import { useIdealToday } from '@/hooks/useIdealToday';
 import { useToday } from '@/hooks/useToday';
 import { polygonArea } from '@/services/geometry/polygon';
 import type { Bed } from '@/services/model/bed';
 import { totalCount } from '@/services/rules/count';
+import { countToSow } from '@/services/rules/idealToday';
 import { isFinishedBy } from '@/services/rules/span';
 
 import { BedThumbnail } from './BedThumbnail';
@@ -35,11 +37,13 @@ export const BedCard = memo(function BedCard({ bed, width, onMenu }: Props) {
   const hasDraft = useGarden(({ drafts }) => drafts.some(({ id }) => id === bed.id));
 
   const summary = `${area(polygonArea(bed.vertices))} · ${t('common.plants', { count: totalCount(current) })}`;
+  const sowCount = countToSow(useIdealToday(), bed.id);
+  const toSow = sowCount > 0 && t('beds.toSow', { number: sowCount });
   const unsaved = hasDraft && t('beds.unsaved');
   return (
     <View style={[styles.card, { width }]}>
       <Touchable
-        label={[bed.name, summary, unsaved].filter(Boolean).join(', ')}
+        label={[bed.name, summary, toSow, unsaved].filter(Boolean).join(', ')}
         style={styles.open}
         onPress={() => router.push(`/beds/${bed.id}`)}
       >
@@ -53,6 +57,7 @@ export const BedCard = memo(function BedCard({ bed, width, onMenu }: Props) {
               {summary}
             </Text>
           </View>
+          {toSow && <Tag icon="seed-outline" text={toSow} />}
           {unsaved && <Tag icon="pencil-outline" ground="warningTint" text={unsaved} />}
         </View>
       </Touchable>

@@ -1,14 +1,16 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { PropsWithChildren } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
 import { PlanEditorContext } from '@/contexts/planEditor';
 import { useBed } from '@/hooks/useGarden';
-import { usePlanEditorOf } from '@/hooks/usePlan';
+import { useOpenPlanEditor } from '@/hooks/usePlan';
 import type { Bed } from '@/services/model/bed';
 
 function OpenBed({ bed, children }: PropsWithChildren<{ readonly bed: Bed }>) {
-  return <PlanEditorContext value={usePlanEditorOf(bed)}>{children}</PlanEditorContext>;
+  const openEditor = useOpenPlanEditor();
+  const [editor] = useState(() => openEditor(bed));
+  return <PlanEditorContext value={editor}>{children}</PlanEditorContext>;
 }
 
 /** Gives its children the editor of the bed in the address, or shows the way back if there is no such bed. */

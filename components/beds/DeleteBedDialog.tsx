@@ -4,8 +4,8 @@ import { useFormat } from '@/contexts/format';
 import { useBedPlantings, useChangeGarden, useGarden } from '@/hooks/useGarden';
 import { idsOf } from '@/services/collections';
 import { deleteBed } from '@/services/garden/beds';
-import { harvestsOf } from '@/services/garden/harvests';
 import type { Bed } from '@/services/model/bed';
+import { harvestsOf } from '@/services/rules/moves';
 
 export function DeleteBedDialog({ bed }: { readonly bed: Bed }) {
   const { t } = useFormat();

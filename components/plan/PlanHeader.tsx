@@ -4,8 +4,9 @@ import type { PropsWithChildren } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Header } from '@/components/ui/Header';
 import { useFormat } from '@/contexts/format';
-import { usePlan, useSavePlan } from '@/hooks/usePlan';
-import { canSave } from '@/services/plan/selectors';
+import { usePlan } from '@/hooks/usePlan';
+import { useSavePlan } from '@/hooks/useSavePlan';
+import { canSave, shownOutlineOf } from '@/services/plan/selectors';
 
 function SaveButton() {
   const { t } = useFormat();
@@ -16,12 +17,13 @@ function SaveButton() {
 export function PlanHeader({ children }: PropsWithChildren) {
   const format = useFormat();
   const bed = usePlan((state) => state.bed);
-  const vertices = usePlan(({ draft }) => draft.outline.vertices);
+  const vertices = usePlan(shownOutlineOf);
+  const isEditing = usePlan(({ asOf }) => !asOf);
   const edit = { label: format.t('shape.edit'), onPress: () => router.push(`/beds/${bed.id}/shape`) };
   return (
-    <Header title={bed.name} subtitle={format.outline(vertices)} edit={edit}>
+    <Header title={bed.name} subtitle={format.outline(vertices)} edit={isEditing ? edit : undefined}>
       {children}
-      <SaveButton />
+      {isEditing && <SaveButton />}
     </Header>
   );
 }

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useMemo } from 'react';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Badge } from '@/components/canvas/Badge';
+import { HeadedList } from '@/components/ui/HeadedList';
 import { Header } from '@/components/ui/Header';
 import { IconButton } from '@/components/ui/IconButton';
-import { ListHeading } from '@/components/ui/ListHeading';
 import { Row } from '@/components/ui/Row';
 import { Screen, usePageStyle } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
@@ -13,8 +13,9 @@ import { layout } from '@/components/ui/theme';
 import { useFormat } from '@/contexts/format';
 import { useCatalogue, useChangeGarden, useGarden } from '@/hooks/useGarden';
 import { explanationOf, pairingOf } from '@/services/catalogue/pairings';
-import { groupBy, sortBy } from '@/services/collections';
+import { sortBy } from '@/services/collections';
 import { setFavourite } from '@/services/garden/plants';
+import type { Pairing } from '@/services/model/pairing';
 import type { Plant } from '@/services/model/plant';
 
 import { PlantDates } from './PlantDates';
@@ -45,6 +46,8 @@ function PlantActions({ plant }: { readonly plant: Plant }) {
   );
 }
 
+const kindOf = ({ pairing }: { other: Plant; pairing: Pairing }) => pairing.kind;
+
 function PlantDetail({ plant }: { readonly plant: Plant }) {
   const format = useFormat();
   const { t } = format;
@@ -56,19 +59,20 @@ function PlantDetail({ plant }: { readonly plant: Plant }) {
         other.parentSpeciesId && pairing === pairingOf(plant, catalogue.get(other.parentSpeciesId));
       return pairing && !isInherited ? { other, pairing } : [];
     });
-    const goodFirst = sortBy(neighbours, ({ pairing }) => (pairing.kind === 'good' ? 0 : 1));
-    return [...groupBy(goodFirst, ({ pairing }) => pairing.kind)].flat(2);
+    return sortBy(neighbours, ({ pairing }) => (pairing.kind === 'good' ? 0 : 1));
   }, [catalogue, plant, format]);
 
   return (
     <Screen title={format.plant(plant)}>
       <Header title={format.plant(plant)}>{!plant.isDeleted && <PlantActions plant={plant} />}</Header>
-      <FlatList
-        data={lines}
+      <HeadedList
+        items={lines}
+        groupOf={kindOf}
+        headingOf={(kind) => t(`plants.neighbours.${kind}`)}
         tabIndex={0}
-        keyExtractor={(line) => (typeof line === 'string' ? line : line.other.id)}
+        keyOf={({ other }) => other.id}
         initialNumToRender={3}
-        maxToRenderPerBatch={4}
+
         contentContainerStyle={usePageStyle()}
         ListHeaderComponent={
           <View style={layout.stack}>
@@ -79,19 +83,15 @@ function PlantDetail({ plant }: { readonly plant: Plant }) {
             </Text>
           </View>
         }
-        renderItem={({ item }) =>
-          typeof item === 'string' ? (
-            <ListHeading text={t(`plants.neighbours.${item}`)} />
-          ) : (
-            <Row
-              title={format.plant(item.other)}
-              detail={explanationOf(item.pairing, format.language)}
-              leading={<PlantPicture plant={item.other} />}
-              trailing={<Badge kind={item.pairing.kind} />}
-              onPress={() => router.push(`/plants/${item.other.id}`)}
-            />
-          )
-        }
+        rowOf={(item) => (
+          <Row
+            title={format.plant(item.other)}
+            detail={explanationOf(item.pairing, format.language)}
+            leading={<PlantPicture plant={item.other} />}
+            trailing={<Badge kind={item.pairing.kind} />}
+            onPress={() => router.push(`/plants/${item.other.id}`)}
+          />
+        )}
       />
     </Screen>
   );

@@ -1,8 +1,8 @@
 import { useMemo, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { ListHeading } from '@/components/ui/ListHeading';
+import { HeadedList } from '@/components/ui/HeadedList';
 import { Text } from '@/components/ui/Text';
 import { GUTTER } from '@/components/ui/theme';
 import { useFormat } from '@/contexts/format';
@@ -10,22 +10,23 @@ import { useCalendar } from '@/hooks/useCalendar';
 import { useCatalogue } from '@/hooks/useGarden';
 import type { PlantSearch } from '@/hooks/usePlantSearch';
 import { filterPlants, isBlankQuery, searchPlants } from '@/services/catalogue/search';
-import { groupBy } from '@/services/collections';
 import type { Format } from '@/services/i18n/format';
 import type { Plant } from '@/services/model/plant';
-import { suggest, suggestionFor, type Suggestion, type Suitability } from '@/services/rules/suggestions';
+import { suggest, suggestionFor, type Suggestion } from '@/services/rules/suggestions';
 
 import { SuggestionRow } from './SuggestionRow';
 
 function detailOf(format: Format, { plant, suitability, reasons, task }: Suggestion): string {
   const { t } = format;
-  const names = format.list(reasons.map(format.plant));
+  const names = format.list(reasons.map(format.plant), 2);
   const reason =
     suitability === 'good' || suitability === 'bad'
       ? t(`plants.reason.${suitability}`, { names })
       : task && t(`plants.task.${task}`);
   return [format.spacing(plant), reason].filter(Boolean).join(' · ');
 }
+
+const suitabilityOf = ({ suitability }: Suggestion) => suitability;
 
 interface Props {
   readonly search: PlantSearch;
@@ -41,36 +42,34 @@ export function SuggestionList({ search: { query, filters, clear }, bedPlants, h
   const catalogue = useCatalogue();
   const calendar = useCalendar();
 
-  const lines = useMemo((): (Suggestion | Suitability)[] => {
+  const isSearching = !isBlankQuery(query);
+  const suggestions = useMemo(() => {
     const plants = filterPlants(format.byName(catalogue.plants), filters);
-    if (!isBlankQuery(query))
-      return searchPlants(plants, query, format.language).map((plant) =>
-        suggestionFor(plant, bedPlants, calendar),
-      );
-    return [...groupBy(suggest(plants, bedPlants, calendar), ({ suitability }) => suitability)].flat(2);
-  }, [catalogue, query, filters, bedPlants, calendar, format]);
+    if (!isSearching) return suggest(plants, bedPlants, calendar);
+    return searchPlants(plants, query, format.language).map((plant) =>
+      suggestionFor(plant, bedPlants, calendar),
+    );
+  }, [catalogue, query, isSearching, filters, bedPlants, calendar, format]);
 
   return (
-    <FlatList
-      data={lines}
-      keyExtractor={(line) => (typeof line === 'string' ? line : line.plant.id)}
-      keyboardShouldPersistTaps="handled"
+    <HeadedList
+      items={suggestions}
+      groupOf={isSearching ? undefined : suitabilityOf}
+      headingOf={(group) =>
+        t(`plants.section.${group === 'neutral' && suggestions[0]?.suitability === group ? 'all' : group}`)
+      }
+      keyOf={({ plant }) => plant.id}
+      rowOf={(each) => (
+        <SuggestionRow
+          plant={each.plant}
+          suitability={each.suitability}
+          detail={detailOf(format, each)}
+          onChoose={onChoose}
+        />
+      )}
       initialNumToRender={6}
-      maxToRenderPerBatch={4}
       windowSize={3}
       contentContainerStyle={styles.list}
-      renderItem={({ item, index }) =>
-        typeof item === 'string' ? (
-          <ListHeading text={t(`plants.section.${item === 'neutral' && !index ? 'all' : item}`)} />
-        ) : (
-          <SuggestionRow
-            plant={item.plant}
-            suitability={item.suitability}
-            detail={detailOf(format, item)}
-            onChoose={onChoose}
-          />
-        )
-      }
       ListHeaderComponent={header}
       ListEmptyComponent={
         <View style={styles.empty}>

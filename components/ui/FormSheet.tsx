@@ -10,16 +10,19 @@ interface Props extends PropsWithChildren {
   readonly title: string;
   readonly hint: string;
   readonly submitLabel?: string;
+  readonly isBlocked?: boolean;
   onSubmit(): void;
 }
 
-export function FormSheet({ title, hint, submitLabel, onSubmit, children }: Props) {
+export function FormSheet({ title, hint, submitLabel, isBlocked, onSubmit, children }: Props) {
   const { t } = useFormat();
   return (
     <Sheet
       title={title}
       content="form"
-      actions={<Button label={submitLabel ?? t('common.apply')} onPress={() => onSubmit()} />}
+      actions={
+        <Button label={submitLabel ?? t('common.apply')} disabled={isBlocked} onPress={() => onSubmit()} />
+      }
     >
       <Text variant="caption" color="muted">
         {hint}

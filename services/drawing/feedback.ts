@@ -1,6 +1,6 @@
-import { drawFrames } from './frames';
+import { drawAdvice, drawFrames } from './frames';
 import type { View } from '../canvas/camera';
-import { idsOf, unique } from '../collections';
+import { byId, unique } from '../collections';
 import { drawGuides } from './guides';
 import { PLAN_COLORS, type Ink } from './ink';
 import { drawHatching } from './marks';
@@ -45,13 +45,17 @@ export function drawFeedback(
 
 /** The hatching and frames of dragged plantings, drawn on `plantings`, which are the same ones where they were picked up. */
 export function drawVerdict(plantings: readonly Planting[], lifted: Lifted, view: View): Ink[] {
-  const offenderIds = idsOf(lifted.misfits.map(({ planting }) => planting));
-  const kinds = new Map([...framesOf(lifted.advice().links)].map(([{ id }, kind]) => [id, kind]));
+  const drawn = byId(plantings);
+  const asDrawn = <Finding extends { planting: Planting }>(finding: Finding) => ({
+    ...finding,
+    planting: drawn.get(finding.planting.id) ?? finding.planting,
+  });
+  const { links, warnings } = lifted.advice();
   return [
     ...drawHatching(
-      plantings.filter(({ id }) => offenderIds.has(id)),
+      lifted.misfits.map((misfit) => asDrawn(misfit).planting),
       view,
     ),
-    ...drawFrames(new Map(plantings.map((planting) => [planting, kinds.get(planting.id)])), [], view),
+    ...drawAdvice({ links: links.map(asDrawn), warnings: warnings.map(asDrawn) }, [], view),
   ];
 }

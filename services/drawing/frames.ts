@@ -1,3 +1,4 @@
+import { unique } from '../collections';
 import { PLAN_COLORS, type Ink } from './ink';
 import { innerOutlines, perPlanting } from './outlines';
 import { circlePath, linePath } from './paths';
@@ -7,8 +8,10 @@ import { add, scale, subtract, unit, type Point } from '../geometry/point';
 import { clamp } from '../geometry/scalar';
 import type { PairingKind } from '../model/pairing';
 import type { Planting } from '../model/planting';
+import type { Advice } from '../plan/advice';
 import type { PlanSymbol } from '../plan/symbols';
 import { footprintOf, sizeOf } from '../rules/footprint';
+import { framesOf } from '../rules/neighbours';
 
 type Kind = PlanSymbol['kind'];
 
@@ -54,7 +57,7 @@ const smallMark = (kind: Kind) => ({
 const SMALL_MARKS = { good: smallMark('good'), bad: smallMark('bad'), warning: smallMark('warning') };
 
 /** Marks the plantings that have no full symbol of their own, so that nothing relies on colour alone. */
-export function drawSmallMarks(
+function drawSmallMarks(
   kind: Kind,
   plantings: readonly Planting[],
   symbols: readonly PlanSymbol[],
@@ -75,7 +78,7 @@ export function drawSmallMarks(
 }
 
 export const drawFrames = (
-  frames: ReadonlyMap<Planting, PairingKind | undefined>,
+  frames: ReadonlyMap<Planting, PairingKind>,
   symbols: readonly PlanSymbol[],
   view: View,
 ): Ink[] =>
@@ -87,3 +90,12 @@ export const drawFrames = (
       ...drawSmallMarks(kind, framed, symbols, view),
     ];
   });
+
+export const drawAdvice = (
+  { links, warnings }: Advice,
+  symbols: readonly PlanSymbol[],
+  view: View,
+): Ink[] => [
+  ...drawFrames(framesOf(links), symbols, view),
+  ...drawSmallMarks('warning', unique(warnings.map(({ planting }) => planting)), symbols, view),
+];

@@ -40,10 +40,16 @@ function placesFor(planting: Planting, label: Extent, view: View, mustBeNamed: b
   const outside = [1, 2, 3, 4, 5].flatMap((step) =>
     [1, -1].map((sign) => sign * (half + (step - 0.3) * label.height)),
   );
-  const drops = [...(isRoomyArea ? [0] : []), onRim, -onRim, ...(mustBeNamed ? outside : [])];
-  const shifts = isRoomyArea ? [0, -12, 12] : [0];
+  const drops = [
+    ...(isRoomyArea ? [0] : []),
+    onRim,
+    -onRim,
+    half + 0.3 * label.height,
+    ...(mustBeNamed ? outside : []),
+  ];
+
   return drops.flatMap((drop) =>
-    shifts.map((shift) => ({
+    [0, -10, 10].map((shift) => ({
       left: clamp(left + shift, label.width / 2 + 1, view.viewport.width - label.width / 2 - 1),
       top: top + drop,
     })),
@@ -71,8 +77,11 @@ export function placeLabels({ plantings, selection, view, fontPx, taken, textOf 
     alike.slice(0, MAX_TRIES).some((each) => name(each, true));
 
   const kinds = kindsOf(shown.filter((planting) => widthPx(planting) >= MIN_NAMED_PX));
-  for (const alike of kinds)
+  // Starting from the second of a row keeps a long name off the bed's wall.
+  for (const [first, ...rest] of kinds) {
+    const alike = rest.length > 1 ? [...rest, first] : [first, ...rest];
     if (!alike.some(({ id }) => labels.has(id))) alike.slice(0, MAX_TRIES).some((each) => name(each));
+  }
   for (const alike of kinds) {
     // Each area has a count of its own to show.
     const repeats =

@@ -1,10 +1,10 @@
-import { drawFrames } from './frames';
+import { drawAdvice } from './frames';
 import { PLAN_COLORS, type Ink } from './ink';
 import { drawDashed, drawHatching, drawSelection } from './marks';
 import type { View } from '../canvas/camera';
 import type { Scene } from '../plan/scene';
 import type { PlanSymbol } from '../plan/symbols';
-import { framesOf } from '../rules/neighbours';
+
 export function drawMarks(
   { plantings, selected, hatched, proposed, advice, day }: Scene,
   symbols: readonly PlanSymbol[],
@@ -20,6 +20,6 @@ export function drawMarks(
     drawDashed('proposed', proposed, view, PLAN_COLORS.selection.line),
     ...drawHatching(hatched, view),
     ...drawSelection(selected, view),
-    ...drawFrames(framesOf(advice.links), symbols, view),
+    ...drawAdvice(advice, symbols, view),
   ];
 }

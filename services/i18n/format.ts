@@ -1,5 +1,6 @@
 import type { TFunction } from 'i18next';
 
+import { firstWeekdayIn } from './locale';
 import { signedDegrees } from '../geometry/angle';
 import { boxAround, boxHeight, boxWidth } from '../geometry/box';
 import { polygonArea, type Polygon } from '../geometry/polygon';
@@ -7,11 +8,11 @@ import { lazy } from '../lazy';
 import { LEAP_YEAR, toDate, yearOf, type Day } from '../measures/day';
 import { FRACTIONS, toFeetAndInches } from '../measures/imperial';
 import { CM_PER_FOOT, type Units } from '../measures/units';
+import type { Harvest } from '../model/harvest';
 import { FAMILIES, plantName, type Plant } from '../model/plant';
+import type { Planting } from '../model/planting';
 import type { Language, MonthDay } from '../model/settings';
 import { perObject } from '../perObject';
-
-const MAX_LISTED = 3;
 
 /** Turns values into the text that the gardener reads, in their language and units. */
 export function createFormat(t: TFunction, language: Language, units: Units, locale: string = language) {
@@ -24,6 +25,7 @@ export function createFormat(t: TFunction, language: Language, units: Units, loc
   const editables = numbers({ maximumFractionDigits: 2, useGrouping: false });
   const fullDays = dates({ day: 'numeric', month: 'short', year: 'numeric' });
   const shortDays = dates({ day: 'numeric', month: 'short' });
+  const weekdays = dates({ weekday: 'narrow' });
   const monthDays = dates({ day: 'numeric', month: 'long' });
   const months = {
     long: dates({ month: 'long' }),
@@ -58,6 +60,9 @@ export function createFormat(t: TFunction, language: Language, units: Units, loc
   const day = (value: Day) => fullDays().format(toDate(value));
   const shortDay = (value: Day) => shortDays().format(toDate(value));
 
+  const dayRange = ({ from, to }: { from: Day; to: Day }) =>
+    `${(yearOf(from) === yearOf(to) ? shortDay : day)(from)} – ${day(to)}`;
+
   return {
     t,
     language,
@@ -71,13 +76,20 @@ export function createFormat(t: TFunction, language: Language, units: Units, loc
       const box = boxAround(vertices);
       return `${area(polygonArea(vertices))} · ${size(boxWidth(box), boxHeight(box))}`;
     },
-    number: (value: number) => amounts().format(value),
+
     editable: (value: number) => editables().format(value),
     angle: (degrees: number) => `${Math.round(signedDegrees(degrees))}°`.replace('-', '−'),
     day,
     shortDay,
-    dayRange: ({ from, to }: { from: Day; to: Day }) =>
-      `${(yearOf(from) === yearOf(to) ? shortDay : day)(from)} – ${day(to)}`,
+    dayRange,
+    span: ({ plantedOn, finishedOn }: Pick<Planting, 'plantedOn' | 'finishedOn'>) =>
+      finishedOn ? dayRange({ from: plantedOn, to: finishedOn }) : t('dates.from', { day: day(plantedOn) }),
+    harvest: ({ amount, unit }: Pick<Harvest, 'amount' | 'unit'>) =>
+      unit === 'g' || unit === 'kg'
+        ? `${amounts().format(amount)} ${unit}`
+        : t(`harvest.counted.${unit}`, { count: amount, amount: amounts().format(amount) }),
+    weekday: (value: Day) => weekdays().format(toDate(value)),
+    firstWeekday: firstWeekdayIn(locale),
     monthDay: (date: MonthDay) => monthDays().format(new Date(LEAP_YEAR, date.month - 1, date.day)),
     month: (month: number, width: keyof typeof months) =>
       months[width]().format(new Date(LEAP_YEAR, month - 1, 15)),
@@ -94,8 +106,8 @@ export function createFormat(t: TFunction, language: Language, units: Units, loc
     /** `Lettuce × 3`, since plant names have no plurals. */
     times: (name: string, count: number) => (count === 1 ? name : `${name} × ${amounts().format(count)}`),
     /** The first few, for a line that has little room. */
-    list: (names: readonly string[]) =>
-      names.slice(0, MAX_LISTED).join(', ') + (names.length > MAX_LISTED ? '…' : ''),
+    list: (names: readonly string[], most = 3) =>
+      names.slice(0, most).join(', ') + (names.length > most ? ` +${names.length - most}` : ''),
   };
 }
 

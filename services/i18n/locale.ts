@@ -20,6 +20,12 @@ const SOUTHERN_REGIONS = 'AO AR AU BO BR BW CL FJ LS MG MU MW MZ NA NC NZ PE PF 
   ' ',
 );
 
+const SUNDAY_REGIONS = 'BZ CA CO DO GT HN IN JM MX NI PA PE PH PR PY SV TT US VE ZA'.split(' ');
+
+/** Sunday is 0. Hermes has no `Intl.Locale` to ask. */
+export const firstWeekdayIn = (tag: string): number =>
+  SUNDAY_REGIONS.includes(tag.split('-')[1] ?? '') ? 0 : 1;
+
 export function resolveLanguage(choice: Settings['language'], locales: readonly DeviceLocale[]): Language {
   if (choice !== 'system') return choice;
   return locales.flatMap(({ languageCode }) => LANGUAGES.filter((code) => code === languageCode))[0] ?? 'en';

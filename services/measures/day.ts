@@ -20,6 +20,8 @@ export const daysBetween = (from: Day, to: Day): number => differenceInCalendarD
 
 export const yearOf = (day: Day): number => Number(day.slice(0, 4));
 
+export const monthOf = (day: Day): number => Number(day.slice(5, 7));
+
 export const laterOf = (a: Day, b: Day): Day => (a > b ? a : b);
 
 export const earlierOf = (a: Day, b: Day): Day => (a < b ? a : b);
@@ -32,3 +34,10 @@ export const mostDaysIn = (month: number): number => new Date(LEAP_YEAR, month, 
 /** A day past the month's end means its last one: 29 February is the 28th in most years. */
 export const dayIn = (year: number, month: number, day: number): Day =>
   earlierOf(toDay(new Date(year, month - 1, day)), toDay(new Date(year, month, 0)));
+
+/** The six whole weeks that a calendar shows for a day's month. Sunday is weekday 0. */
+export function monthPage(day: Day, firstWeekday: number): Day[] {
+  const first = dayIn(yearOf(day), monthOf(day), 1);
+  const lead = (toDate(first).getDay() - firstWeekday + 7) % 7;
+  return Array.from({ length: 6 * 7 }, (_, index) => addDays(first, index - lead));
+}

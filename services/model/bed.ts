@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { daySchema, idSchema, polygonSchema } from './fields';
+import type { Day } from '../measures/day';
 
 export const SHAPE_TYPES = ['rect', 'L', 'U', 'free'] as const;
 export type ShapeType = (typeof SHAPE_TYPES)[number];
@@ -25,3 +26,7 @@ export const sameOutline = (a: Outline, b: Outline): boolean =>
   a.shapeType === b.shapeType &&
   a.vertices.length === b.vertices.length &&
   a.vertices.every(({ x, y }, index) => x === b.vertices[index]?.x && y === b.vertices[index].y);
+
+/** The outline that a bed had on a day, unless that is still its present one. */
+export const earlierOutlineOn = (bed: Bed, day: Day): Outline | undefined =>
+  bed.earlierOutlines?.find(({ lastDay }) => day <= lastDay);

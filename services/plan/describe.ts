@@ -9,8 +9,9 @@ import { tooBroadFor, type Misfit } from '../rules/fit';
 import { sharedAngle } from '../rules/footprint';
 import { positionOf } from './commands/move';
 import { selectionBoxOf } from './handles';
-import { misfitsOf, selectedOf } from './selectors';
+import { misfitsOf, plantingDateOf, selectedOf } from './selectors';
 import type { PlanState } from './state';
+import { holdsGroundOn } from '../rules/span';
 
 type Plan = Pick<PlanState, 'catalogue'>;
 
@@ -39,7 +40,10 @@ export function positionText(
 
 function reasonFor(format: Format, state: PlanState, misfits: readonly Misfit[]): string {
   const { t, length } = format;
-  const plantOf = ({ plantId }: Planting) => format.plant(state.catalogue.get(plantId));
+  // A clash with something that is not on the soil now is one of dates, so those are named too.
+  const plantOf = (other: Planting) =>
+    format.plant(state.catalogue.get(other.plantId)) +
+    (holdsGroundOn(other, plantingDateOf(state)) && !other.finishedOn ? '' : ` (${format.span(other)})`);
   for (const { planting } of misfits) {
     const sizes = tooBroadFor(state.draft.outline.vertices, planting);
     if (sizes) return t('plan.misfit.tooBroad', { needs: length(sizes.needsCm), has: length(sizes.hasCm) });
@@ -91,5 +95,12 @@ export function spokenResult(format: Format, state: PlanState): string {
     const names = neighbourNames(format, state, kind);
     return names && `${format.t(`plants.neighbours.${kind}`)}: ${names}`;
   });
-  return [...about, misfitText(format, state), ...neighbours].filter(Boolean).join('. ');
+  return [
+    ...about,
+    misfitText(format, state),
+    ...neighbours,
+    selectionAdviceOf(state).warnings.length && format.t('plan.advice.warning'),
+  ]
+    .filter(Boolean)
+    .join('. ');
 }

@@ -22,8 +22,11 @@ export function sameSpot(a: Planting, b: Planting): boolean {
   return a.rotationDeg === b.rotationDeg && errors.every((error) => Math.abs(error) < ROUNDING_ERROR_CM);
 }
 
-export const samePlanting = (a: Planting, b: Planting | undefined) =>
-  a === b || (a.plantedOn === b?.plantedOn && a.finishedOn === b.finishedOn && sameSpot(a, b));
+export const sameDates = (a: Planting, b: Planting | undefined): b is Planting =>
+  a.plantedOn === b?.plantedOn && a.finishedOn === b.finishedOn;
+
+export const samePlanting = (a: Planting, b: Planting | undefined): boolean =>
+  a === b || (sameDates(a, b) && sameSpot(a, b));
 
 export function changesBetween(before: Draft, after: Draft): DraftChanges {
   const old = byId(before.plantings);

@@ -7,7 +7,7 @@ import { SNAP_REACH_PX } from '../canvas/thresholds';
 import { idsOf, minBy } from '../collections';
 import { inWholeCells, moveAll, resizeArea, ROTATE_STEP_DEG, rotateAll } from './edits';
 import type { Lifted, Preview, ReshapePreview } from './preview';
-import { groundOf, plantingDateOf, shownSetOf } from './selectors';
+import { groundOf, groundUnder, plantingDateOf, shownSetOf } from './selectors';
 import type { PlanState } from './state';
 import { degreesOf, normalizeDegrees, rotate } from '../geometry/angle';
 import { boxAround, boxCenter, boxCorners, growBox } from '../geometry/box';
@@ -22,7 +22,7 @@ import { measureClearance, shiftTape, tapesAround, type Clearance } from '../pla
 import { snapOffset } from '../placement/snap';
 import { findMisfits } from '../rules/fit';
 import { boundsOf, footprintOf, pivotOf, sharedAngle, sizeOf } from '../rules/footprint';
-import { groundWithout, type Ground } from '../rules/ground';
+import type { Ground } from '../rules/ground';
 import { onwardsFrom } from '../rules/span';
 
 /** A gap narrower than this would read as zero. */
@@ -33,14 +33,14 @@ function lift(
   group: readonly Planting[],
 ): { ground: Ground; holdAs(plantings: Planting[]): Lifted } {
   const ids = idsOf(group);
-  const ground = groundWithout(groundOf(state), ids);
+  const ground = groundUnder(state, group);
   return {
     ground,
     holdAs: (plantings) => ({
       ids,
       plantings,
       misfits: findMisfits(ground, plantings),
-      advice: lazy(() => adviceInHand(state, ground, plantings)),
+      advice: lazy(() => adviceInHand(state, plantings)),
     }),
   };
 }

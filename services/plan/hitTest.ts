@@ -6,11 +6,12 @@ import { placeSymbols, SYMBOL_PX } from './symbols';
 import { screenDistance, toScreen, type View } from '../canvas/camera';
 import type { Touch } from '../canvas/surface';
 import { TARGET_RADIUS_PX } from '../canvas/thresholds';
-import { minBy } from '../collections';
+import { minBy, sortBy } from '../collections';
 import { rotate } from '../geometry/angle';
 import { boxAt } from '../geometry/box';
 import { signedDistance } from '../geometry/footprint';
 import { distance, subtract } from '../geometry/point';
+import { laterOf } from '../measures/day';
 import type { Planting } from '../model/planting';
 import { footprintOf, sizeOf } from '../rules/footprint';
 
@@ -35,20 +36,25 @@ function targetsAt(state: PlanState, touch: Touch): Planting[] {
     .filter((planting) => isOnTarget(planting, touch) && shownSetOf(state).has(planting));
 }
 
-/** The planting under a touch, or else the nearest whose target it is on. Of overlapping ones, the most central. */
-export function plantingAt(state: PlanState, touch: Touch): Planting | undefined {
-  const targets = targetsAt(state, touch);
+/** The plantings under a touch, what grows first leading. With none under it, the nearest whose target it is on. */
+export function plantingsAt(state: PlanState, touch: Touch): Planting[] {
   const toOutline = (planting: Planting) => signedDistance(footprintOf(planting), touch.point);
-  const under = targets.filter((planting) => toOutline(planting) <= 0);
-  return minBy(under, ({ center }) => distance(center, touch.point)) ?? minBy(targets, toOutline);
+  const targets = sortBy(targetsAt(state, touch), toOutline);
+  const under = sortBy(
+    targets.filter((planting) => toOutline(planting) < 0),
+    ({ center }) => distance(center, touch.point),
+  );
+  return under.length
+    ? sortBy(under, ({ plantedOn }) => laterOf(plantedOn, plantingDateOf(state)))
+    : targets.slice(0, 1);
 }
 
 export const isOnSelection = (state: PlanState, touch: Touch): boolean =>
   targetsAt(state, touch).some(({ id }) => state.selection.has(id));
 
 /** There are none while taps place plants or gather a selection, since a handle would be in their way. */
-export const showsHandles = ({ tool }: PlanState): boolean =>
-  tool.name !== 'place' && tool.name !== 'multiSelect';
+export const showsHandles = ({ tool, asOf }: PlanState): boolean =>
+  !asOf && tool.name !== 'place' && tool.name !== 'multiSelect';
 
 export function handleAt(state: PlanState, view: View, touch: Touch): Handle | undefined {
   const handles = showsHandles(state)
@@ -70,7 +76,12 @@ function isOnFrame(state: PlanState, planting: Planting, { point, pxPerCm }: Tou
   const { width, depth } = sizeOf(planting);
   const hasBody = (Math.min(width, depth) / 2) * pxPerCm >= BODY_RADIUS_PX + FRAME_REACH_PX;
   const isOnOutline = Math.abs(signedDistance(footprintOf(planting), point)) * pxPerCm <= FRAME_REACH_PX;
-  return hasBody && isOnOutline && adviceOf(state).links.some((link) => link.planting === planting);
+  const { links, warnings } = adviceOf(state);
+  return (
+    hasBody &&
+    isOnOutline &&
+    [links, warnings].some((found) => found.some((each) => each.planting === planting))
+  );
 }
 
 export function frameAt(state: PlanState, touch: Touch): readonly Planting[] | undefined {

@@ -1,20 +1,22 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
 
+import { harvestsAtRisk, planToSave, type Relocation } from './saveQuestions';
 import { createCanvas, previewOf, type Canvas } from '../canvas/canvas';
 import { findBed } from '../garden/beds';
 import type { GardenStore } from '../garden/gardenStore';
 import { dropDraft, keepDraft, savePlan } from '../garden/plans';
 import { boxAround } from '../geometry/box';
 import type { Day } from '../measures/day';
-import { sameOutline, type Bed } from '../model/bed';
+import type { Bed } from '../model/bed';
 import type { Planting } from '../model/planting';
 import { boundsOf } from '../rules/footprint';
 import { NO_STEPS } from '../undo';
 import { applyChange, tidyState } from './applyChange';
 import { paste } from './commands/duplicate';
-import { withChanges } from './draft';
+import { changesBetween, withChanges } from './draft';
 import type { Preview } from './preview';
-import { canSave, changesOf, hasChanges, selectedOf } from './selectors';
+import { canSave, changesOf, hasChanges, selectedOf, shownOutlineOf } from './selectors';
 import { NO_SELECTION, SELECT_TOOL, type Command, type Notice, type PlanState } from './state';
 import { rebase, savedPlanOf, surroundingsOf } from './surroundings';
 import { commandForDrop, commandForTap, dragFrom } from './touches';
@@ -34,8 +36,8 @@ export interface PlanEditor {
   run(command: Command, hold?: object): void;
   copy(): void;
   paste(hold?: object): void;
-  /** Resolves to whether the plan reached the device. It does nothing while something does not fit. */
-  save(): Promise<boolean>;
+  /** Resolves to whether the plan reached the device. It refuses a misfit, and the unconfirmed loss of a harvest. */
+  save(relocation?: Relocation): Promise<boolean>;
   discard(): void;
   dispose(): void;
 }
@@ -55,6 +57,8 @@ function openingState(bed: Bed, { garden, today, newId }: PlanEditorServices): P
     tool: SELECT_TOOL,
     sheet: null,
     chosenDate: null,
+    asOf: null,
+    givenUpHarvestIds: new Set(),
   };
 }
 
@@ -65,7 +69,7 @@ export function createPlanEditor(bed: Bed, services: PlanEditorServices): PlanEd
   let lastHold: object | undefined;
 
   const canvas: Canvas<Preview> = createCanvas({
-    content: () => boxAround(getState().draft.outline.vertices),
+    content: () => boxAround(shownOutlineOf(getState())),
     grab: (press) => dragFrom(getState(), canvas.store.getState(), press),
     drop: (preview) => run(commandForDrop(preview)),
     tap(press) {
@@ -98,7 +102,7 @@ export function createPlanEditor(bed: Bed, services: PlanEditorServices): PlanEd
       setState(tidyState({ ...state, ...surroundingsOf(now, current, state.today) }));
     }),
     store.subscribe((now, before) => {
-      if (!sameOutline(now.draft.outline, before.draft.outline)) canvas.fit();
+      if (!shallow(boxAround(shownOutlineOf(now)), boxAround(shownOutlineOf(before)))) canvas.fit();
     }),
   ];
 
@@ -112,15 +116,15 @@ export function createPlanEditor(bed: Bed, services: PlanEditorServices): PlanEd
       run(() => ({ notice: 'copied' }));
     },
     paste: (hold) => run(paste(clipboard.getState().plantings), hold),
-    async save() {
+    async save(relocation = 'corrected') {
       canvas.interrupt();
       const state = getState();
-      if (!canSave(state)) return false;
-      const changes = { id: bed.id, ...changesOf(state) };
-      setState({ saved: state.draft });
-      return garden.apply(savePlan(changes, state.today));
+      if (!canSave(state) || harvestsAtRisk(state).length) return false;
+      const { draft, selection } = planToSave(state, relocation);
+      setState(tidyState({ ...state, saved: draft, draft, selection }));
+      return garden.apply(savePlan({ id: bed.id, ...changesBetween(state.saved, draft) }, state.today));
     },
-    discard: () => run(({ saved }) => ({ draft: saved })),
+    discard: () => run(({ saved }) => ({ draft: saved, asOf: null })),
     dispose: () => subscriptions.forEach((unsubscribe) => unsubscribe()),
   };
 }

@@ -6,7 +6,7 @@ import type { Day } from '../measures/day';
 import type { Planting } from '../model/planting';
 import type { Misfit } from '../rules/fit';
 import { repeatPreviewOf } from './commands/repeat';
-import { misfitsOf, plantingDateOf, selectedOf, shownOf } from './selectors';
+import { misfitsOf, selectedOf, shownDayOf, shownOf } from './selectors';
 import type { PlanState, Selection } from './state';
 
 type Plantings = readonly Planting[];
@@ -61,6 +61,6 @@ export const sceneOf = (state: PlanState, liftedIds?: Selection): Scene =>
     repeatPreviewOf(state).copies,
     misfitsOf(state),
     adviceOf(state),
-    plantingDateOf(state),
+    shownDayOf(state),
     liftedIds,
   );

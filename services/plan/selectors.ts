@@ -1,17 +1,20 @@
 import memoizeOne from 'memoize-one';
 
+import { relocationsFrom } from './relocation';
 import type { Catalogue } from '../catalogue/catalogue';
-import { byId, unique } from '../collections';
-import { changesBetween, isEmpty, samePlanting, type Draft, type DraftChanges } from './draft';
+import { byId, idsOf, sortBy, unique } from '../collections';
+import { changesBetween, isEmpty, sameDates, samePlanting, type Draft, type DraftChanges } from './draft';
 import type { Origin } from './edits';
 import type { PlanState, Selection } from './state';
+import type { Polygon } from '../geometry/polygon';
 import type { Day } from '../measures/day';
+import { earlierOutlineOn } from '../model/bed';
 import type { Plant } from '../model/plant';
 import type { Planting } from '../model/planting';
 import { findMisfits } from '../rules/fit';
-import { createGround, type Ground } from '../rules/ground';
+import { createGround, groundFrom, groundWithout, type Ground } from '../rules/ground';
 import { localRule, type LocalRule } from '../rules/localRule';
-import { isFinishedBy } from '../rules/span';
+import { holdsGroundOn, isFinishedBy } from '../rules/span';
 
 // Each selector returns the same object until its inputs change, so components can subscribe to it directly.
 
@@ -31,8 +34,19 @@ const notFinishedBy = memoizeOne((plantings: readonly Planting[], day: Day) =>
   plantings.filter((planting) => !isFinishedBy(planting, day)),
 );
 
+const standingOn = memoizeOne((plantings: readonly Planting[], day: Day) =>
+  plantings.filter((planting) => holdsGroundOn(planting, day)),
+);
+
+export const shownDayOf = (state: PlanState): Day => state.asOf ?? plantingDateOf(state);
+
+/** Editing shows what is planned too. A view of another day shows only what stood there then. */
 export const shownOf = (state: PlanState): readonly Planting[] =>
-  notFinishedBy(state.draft.plantings, plantingDateOf(state));
+  (state.asOf ? standingOn : notFinishedBy)(state.draft.plantings, shownDayOf(state));
+
+export function shownOutlineOf({ asOf, today, bed, draft }: PlanState): Polygon {
+  return (asOf && asOf < today ? (earlierOutlineOn(bed, asOf) ?? bed) : draft.outline).vertices;
+}
 
 const toSet = memoizeOne((plantings: readonly Planting[]) => new Set(plantings));
 
@@ -54,6 +68,30 @@ export const selectedOf = (state: PlanState): readonly Planting[] => pick(shownO
 const compare = memoizeOne(changesBetween);
 
 export const changesOf = ({ saved, draft }: PlanState): DraftChanges => compare(saved, draft);
+
+export const relocationsOf = ({ saved, today }: PlanState) => relocationsFrom(saved, today);
+
+/** The ground that a group is moved over. Established plantings may go where other crops have finished since. */
+export function groundUnder(state: PlanState, group: readonly Planting[], ground = groundOf(state)): Ground {
+  const rest = groundWithout(ground, idsOf(group));
+  return group.every(relocationsOf(state).isEstablished) ? groundFrom(rest, state.today) : rest;
+}
+
+const savedById = memoizeOne((saved: Draft) => byId(saved.plantings));
+
+export const isSelectionSaved = (state: PlanState): boolean =>
+  selectedOf(state).some(({ id }) => savedById(state.saved).has(id));
+
+export const isSelectionOnePlant = (state: PlanState): boolean =>
+  selectedOf(state).every(({ plantId }, _, [first]) => plantId === first?.plantId);
+
+/** A harvest goes to the earliest of the selected plantings that are saved with the dates that the plan shows. */
+export function harvestTargetOf(state: PlanState): Planting | undefined {
+  const ready = selectedOf(state).filter((planting) =>
+    sameDates(planting, savedById(state.saved).get(planting.id)),
+  );
+  return sortBy(ready, ({ plantedOn }) => plantedOn)[0];
+}
 
 export const hasChanges = (state: PlanState): boolean => !isEmpty(changesOf(state));
 
@@ -77,10 +115,17 @@ export const misfitsOf = findingsOf(
     // Untouched history is never at fault by itself, or reshaping would be blocked by crops that are long gone.
     const history = byId(saved.plantings.filter((planting) => isFinishedBy(planting, today)));
     const isHistory = (planting: Planting) => samePlanting(planting, history.get(planting.id));
+    const follows = (a: Planting, b: Planting) =>
+      isFinishedBy(b, today) && relocationsFrom(saved, today).mayBeMoved(a);
     return localRule(0, (planting, ground) =>
-      findMisfits(ground, [planting], formerOutlines).filter(
-        ({ overlapped }) => ![planting, ...overlapped].every(isHistory),
-      ),
+      findMisfits(ground, [planting], formerOutlines).flatMap((misfit) => {
+        const overlapped = misfit.overlapped.filter(
+          (other) => !follows(planting, other) && !follows(other, planting),
+        );
+        const isAtFault =
+          (misfit.crossesEdge || overlapped.length > 0) && ![planting, ...overlapped].every(isHistory);
+        return isAtFault ? { ...misfit, overlapped } : [];
+      }),
     );
   },
 );

@@ -1,11 +1,12 @@
+import type { Draft } from './draft';
 import type { Catalogue } from '../catalogue/catalogue';
 import type { Point } from '../geometry/point';
 import type { Day } from '../measures/day';
 import type { Units } from '../measures/units';
 import type { Bed } from '../model/bed';
+import type { Harvest } from '../model/harvest';
 import type { RepeatOptions } from '../placement/repeat';
 import type { UndoStack } from '../undo';
-import type { Draft } from './draft';
 
 export type Selection = ReadonlySet<string>;
 
@@ -23,6 +24,8 @@ export const SELECT_TOOL: Tool = { name: 'select' };
 export type Sheet =
   | { readonly name: 'picker' | 'more' | 'list' | 'menu' | 'help' | 'size' | 'position' }
   | { readonly name: 'repeat'; readonly options: RepeatOptions }
+  | { readonly name: 'dates' | 'finish' | 'delete' | 'saveBeforeHarvest' }
+  | { readonly name: 'save'; readonly onSaved?: () => void }
   | { readonly name: 'advice'; readonly ids: Selection };
 
 /** What the last Duplicate did, so that the next one can carry on. */
@@ -44,6 +47,7 @@ export interface Snapshot {
 export interface Surroundings {
   readonly bed: Bed;
   readonly saved: Draft;
+  readonly harvests: readonly Harvest[];
   readonly catalogue: Catalogue;
   readonly today: Day;
   readonly units: Units;
@@ -57,6 +61,10 @@ export interface PlanState extends Snapshot, Surroundings {
   readonly sheet: Sheet | null;
   /** The planting date that the gardener chose. Null follows today. */
   readonly chosenDate: Day | null;
+  /** While it is set, the plan is shown as on that day, and cannot be edited. */
+  readonly asOf: Day | null;
+  /** Harvests whose deletion the gardener has confirmed. They go when the plan is saved. */
+  readonly givenUpHarvestIds: ReadonlySet<string>;
 }
 
 export type Notice =

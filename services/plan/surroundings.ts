@@ -1,3 +1,4 @@
+import { byId } from '../collections';
 import { changesBetween, isEmpty, withChanges, type Draft } from './draft';
 import { snapshotOf, type PlanState, type Snapshot, type Surroundings } from './state';
 import { catalogueWith } from '../catalogue/catalogue';
@@ -5,6 +6,8 @@ import { plantingsIn } from '../garden/plantings';
 import type { Day } from '../measures/day';
 import { outlineOf, type Bed } from '../model/bed';
 import type { Garden } from '../model/garden';
+import type { Planting } from '../model/planting';
+import type { Span } from '../rules/span';
 
 export const savedPlanOf = (garden: Garden, bed: Bed): Draft => ({
   outline: outlineOf(bed),
@@ -18,6 +21,7 @@ export const surroundingsOf = (
 ): Omit<Surroundings, 'saved' | 'newId'> => ({
   bed,
   today,
+  harvests: garden.harvests,
   catalogue: catalogueWith(garden.customPlants),
   units: garden.settings.units,
   isSnapping: garden.settings.snapping ?? true,
@@ -29,10 +33,17 @@ export const surroundingsOf = (
  */
 export function rebase(state: PlanState, saved: Draft): PlanState {
   if (isEmpty(changesBetween(state.saved, saved))) return state;
-  const carryOver = (snapshot: Snapshot) => ({
-    ...snapshot,
-    draft: withChanges(saved, changesBetween(state.saved, snapshot.draft)),
-  });
+  const [before, now] = [byId(state.saved.plantings), byId(saved.plantings)];
+  // A planting can be moved here and given new dates elsewhere, and then keeps both.
+  const withTheirDates = (own: Planting): Planting => {
+    const pick = <End extends keyof Span>(end: End) =>
+      (own[end] === before.get(own.id)?.[end] ? (now.get(own.id) ?? own) : own)[end];
+    return { ...own, plantedOn: pick('plantedOn'), finishedOn: pick('finishedOn') };
+  };
+  const carryOver = (snapshot: Snapshot) => {
+    const own = changesBetween(state.saved, snapshot.draft);
+    return { ...snapshot, draft: withChanges(saved, { ...own, changed: own.changed.map(withTheirDates) }) };
+  };
   const { past, future } = state.undoStack;
   return {
     ...state,

@@ -33,7 +33,7 @@ function meetingPoint({ planting, other }: Link): Point {
 }
 
 /** Where the symbols are, both to draw them and to tell which one was tapped. Bad news gets its room first. */
-export function placeSymbols({ links }: Advice, view: View): PlanSymbol[] {
+export function placeSymbols({ links, warnings }: Advice, view: View): PlanSymbol[] {
   const crowd = createCrowd(view.viewport, []);
   const symbols: (PlanSymbol & { topic: string })[] = [];
   const isLarge = (planting: Planting) =>
@@ -54,6 +54,12 @@ export function placeSymbols({ links }: Advice, view: View): PlanSymbol[] {
   }
 
   placeLinks('bad');
+  for (const { planting } of warnings) {
+    const footprint = footprintOf(planting);
+    place('warning', planting.plantId, [planting], () =>
+      closestOnOutline(footprint, { x: footprint.box.maxX, y: footprint.box.minY }),
+    );
+  }
   placeLinks('good');
   return symbols;
 }

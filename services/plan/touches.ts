@@ -1,7 +1,7 @@
 import { openSheet } from './commands/modes';
 import { boxDrag, moveDrag, resizeDrag, rotateDrag } from './drags';
 import { copyAll } from './edits';
-import { frameAt, handleAt, isOnSelection, plantingAt, symbolAt } from './hitTest';
+import { frameAt, handleAt, isOnSelection, plantingsAt, symbolAt } from './hitTest';
 import type { Preview } from './preview';
 import type { Command, PlanState } from './state';
 import { openView, type CanvasState } from '../canvas/canvas';
@@ -31,19 +31,22 @@ export function commandForTap(state: PlanState, view: CanvasState<Preview>, pres
   if (state.tool.name === 'place')
     return placeAt(state.tool.plantId, press.point, SNAP_REACH_PX / press.pxPerCm);
 
-  const planting = plantingAt(state, press);
-  if (isGathering(state, press)) return planting ? toggleSelected(planting.id) : null;
-  return planting ? select(idsOf([planting])) : clearSelection;
+  const stack = plantingsAt(state, press);
+  if (isGathering(state, press)) return stack[0] ? toggleSelected(stack[0].id) : null;
+  // Where one crop follows another on a spot, tapping again selects the next.
+  const next = stack[(stack.findIndex(({ id }) => state.selection.has(id)) + 1) % stack.length];
+  return next ? select(idsOf([next])) : clearSelection;
 }
 
 export function dragFrom(state: PlanState, view: CanvasState<Preview>, press: Press): Drag<Preview> | null {
+  if (state.asOf) return null;
   const selected = selectedOf(state);
   const handle = handleAt(state, openView(view), press);
   if (handle?.kind === 'rotate') return rotateDrag(state, selected, press);
   if (handle && selected[0]) return resizeDrag(state, selected[0], handle.side, press);
 
   // The selection comes first, so that a small plant can be dragged out from between its neighbours.
-  const planting = plantingAt(state, press);
+  const [planting] = plantingsAt(state, press);
   const group = isOnSelection(state, press) ? selected : null;
   if (!group && isGathering(state, press)) return boxDrag(state, press);
   const grabbed = group ?? (planting && [planting]);

@@ -1,6 +1,6 @@
 import { footprintOf, sizeOf } from './footprint';
-import type { Ground } from './ground';
-import { isFinishedBy, shareTime } from './span';
+import { createGround, occupantsDuring, type Ground } from './ground';
+import { isFinishedBy } from './span';
 import { boxAround, boxHeight, boxWidth } from '../geometry/box';
 import { liesInside, overlaps } from '../geometry/footprint';
 import type { Polygon } from '../geometry/polygon';
@@ -15,6 +15,19 @@ export interface Misfit {
   readonly crossesEdge: boolean;
 }
 
+function overlappedBy(planting: Planting, ground: Ground): Planting[] {
+  const footprint = footprintOf(planting);
+  return occupantsDuring(ground, footprint.box, planting)
+    .filter((other) => other.planting !== planting && overlaps(footprint, other.footprint))
+    .map((other) => other.planting);
+}
+
+/** The first planting of a bed that shares ground and time with any of `some`, which are in it too. */
+export function findClash(some: readonly Planting[], bed: readonly Planting[]): Planting | undefined {
+  const ground = createGround([], bed);
+  return some.flatMap((planting) => overlappedBy(planting, ground))[0];
+}
+
 /** `formerOutlines` names other outlines that will do for a planting, such as the one that it grew in. */
 export function findMisfits(
   ground: Ground,
@@ -24,15 +37,7 @@ export function findMisfits(
   const misfits: Misfit[] = [];
   for (const planting of plantings) {
     const footprint = footprintOf(planting);
-    const overlapped = ground
-      .within(footprint.box)
-      .filter(
-        (other) =>
-          other.planting !== planting &&
-          overlaps(footprint, other.footprint) &&
-          shareTime(other.planting, planting),
-      )
-      .map((other) => other.planting);
+    const overlapped = overlappedBy(planting, ground);
     const holdsIt = (outline: Polygon) => liesInside(footprint, outline);
     const crossesEdge = !holdsIt(ground.outline) && !formerOutlines(planting).some(holdsIt);
     if (overlapped.length || crossesEdge) misfits.push({ planting, overlapped, crossesEdge });

@@ -2,11 +2,12 @@ import RBush from 'rbush';
 
 import { idsOf } from '../collections';
 import { footprintOf } from './footprint';
-import { shareTime, type Span } from './span';
+import { isFinishedBy, shareTime, type Span } from './span';
 import { boxAt, type Box } from '../geometry/box';
 import { liesInside, overlaps, shiftFootprint, signedDistance, type Footprint } from '../geometry/footprint';
 import { ORIGIN, type Point } from '../geometry/point';
 import type { Polygon } from '../geometry/polygon';
+import type { Day } from '../measures/day';
 import type { Planting } from '../model/planting';
 
 export interface Occupant extends Box {
@@ -36,6 +37,11 @@ export function createGround(outline: Polygon, plantings: readonly Planting[]): 
 export const groundWithout = (ground: Ground, ids: ReadonlySet<string>): Ground => ({
   outline: ground.outline,
   within: (box) => ground.within(box).filter(({ planting }) => !ids.has(planting.id)),
+});
+
+export const groundFrom = (ground: Ground, day: Day): Ground => ({
+  outline: ground.outline,
+  within: (box) => ground.within(box).filter(({ planting }) => !isFinishedBy(planting, day)),
 });
 
 /** The same ground with a few plantings added or moved. */

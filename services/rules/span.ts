@@ -1,4 +1,4 @@
-import { laterOf, type Day } from '../measures/day';
+import { earlierOf, laterOf, type Day } from '../measures/day';
 import type { Planting } from '../model/planting';
 
 /** A planting holds its ground from `plantedOn` up to, but not including, `finishedOn`. */
@@ -11,6 +11,16 @@ export const isFinishedBy = ({ finishedOn }: Span, day: Day): boolean =>
 
 export const holdsGroundOn = (span: Span, day: Day): boolean =>
   span.plantedOn <= day && !isFinishedBy(span, day);
+
+/** Unlike the ground, a harvest may fall on the last day too. */
+export const allowsHarvestOn = ({ plantedOn, finishedOn }: Span, day: Day): boolean =>
+  plantedOn <= day && day <= (finishedOn ?? day);
+
+export const spanAround = (spans: readonly Span[]): Span =>
+  spans.reduce((a, b) => ({
+    plantedOn: earlierOf(a.plantedOn, b.plantedOn),
+    finishedOn: a.finishedOn && b.finishedOn && laterOf(a.finishedOn, b.finishedOn),
+  }));
 
 /** Whether there is a day on which both hold their ground. */
 export const shareTime = (a: Span, b: Span): boolean => {

@@ -1,5 +1,5 @@
 import { DEV_URL } from '../../playwright.config';
-import { single } from '../support/records';
+import { single, tomato } from '../support/records';
 import { centerOf } from './support/fingers';
 import { expect, test } from './support/test';
 
@@ -60,6 +60,73 @@ test('acceptance check 6: a bad neighbour gets a red frame with ✕, and a tap e
   await expect(page.getByTestId('frame-bad')).toHaveAttribute('stroke', '#FF8A7A');
   await gardener.fingers.tap(await centerOf(page.getByTestId('symbol-bad')));
   await expect(gardener.dialog()).toContainText(/Potato and Tomato: poor neighbours.*blight/);
+});
+
+test('acceptance check 7: a tomato whose indoor window is open is ideal today', async ({ gardener }) => {
+  await gardener.openPlan([tomato(50, 50)]);
+  await gardener.press('Back');
+  await gardener.goToTab('Calendar');
+  await gardener.press('Set frost date', /^Last spring frost/);
+  await gardener.choose('Jun');
+  await gardener.choose('20');
+  await gardener.press('Back');
+  await expect(gardener.button('Tomato, Sow indoors · Kitchen bed')).toBeVisible();
+  await gardener.goToTab('Beds');
+  await expect(gardener.text('1 to sow')).toBeVisible();
+});
+
+test('acceptance check 8: the same family on a finished spot warns, and can be saved', async ({
+  gardener,
+  page,
+}) => {
+  await gardener.openPlan([single('cabbage', 45, 100, 50)]);
+  await gardener.tapAt(100, 50);
+  await gardener.press('Finish', 'Finish');
+  await gardener.arm('Kale');
+  await gardener.tapAt(100, 50);
+  await gardener.fingers.tap(await centerOf(page.getByTestId('symbol-warning')));
+  await expect(gardener.dialog()).toContainText(
+    'same family too soonEarlier crop, until 10 May 2027: Cabbage',
+  );
+  await gardener.press('Close');
+  expect(await gardener.save()).toHaveLength(2);
+});
+
+test('acceptance check 9: 2 kg and 500 g are 2.5 kg in the year summary', async ({ gardener, page }) => {
+  await gardener.openPlan([tomato(50, 50)]);
+  await gardener.tapAt(50, 50);
+  await gardener.press('Harvest');
+  await gardener.logHarvest('2', 'kg');
+  await gardener.press('Harvest');
+  await gardener.logHarvest('500', 'g');
+  await gardener.press('Back');
+  await gardener.goToTab('Summary');
+  await expect(gardener.text('2.5 kg')).toBeVisible();
+  await gardener.choose('Table');
+  await expect(page.getByRole('row', { name: 'Tomato 2.5 kg 0 g' })).toBeVisible();
+});
+
+test('acceptance check 10: a planting of May to August shows as of June, read-only, but not in September', async ({
+  gardener,
+}) => {
+  await gardener.openPlan();
+  await gardener.pickDay('Planting date', '1 May 2027');
+  await gardener.press('Place Lettuce');
+  await gardener.tapAt(100, 50);
+  await gardener.press('Done', 'More', 'Finish');
+  await gardener.pickDay('End', '1 Aug 2027', ...Array(3).fill('Next month'));
+  await gardener.press('Finish');
+  await gardener.save();
+
+  await gardener.press('View as of');
+  await gardener.pickDay('View as of', '1 Jun 2027', 'Next month');
+  await expect(gardener.text('Read-only view')).toBeVisible();
+  await expect(gardener.text('Lettuce')).toBeVisible();
+  await gardener.drag([100, 50], [140, 50]);
+  await gardener.pickDay('View as of', /^1 Sept? 2027/, ...Array(3).fill('Next month'));
+  await expect(gardener.text('Lettuce')).toBeHidden();
+  await gardener.press('Back to editing');
+  await expect(gardener.button('Save')).toBeDisabled();
 });
 
 test.describe(() => {

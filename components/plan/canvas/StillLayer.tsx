@@ -11,6 +11,7 @@ import { useRestingScene } from '@/hooks/useRestingScene';
 import { drawPlantings } from '@/services/drawing/plants';
 import { drawMarks } from '@/services/drawing/scene';
 import { boxAround } from '@/services/geometry/box';
+import { shownOutlineOf } from '@/services/plan/selectors';
 import { placeSymbols } from '@/services/plan/symbols';
 
 import { Annotations } from './Annotations';
@@ -19,7 +20,7 @@ import { BedMeasures } from './BedMeasures';
 /** The bed and all that rests in it. It is drawn again after an edit, but not while a finger moves. */
 export const StillLayer = memo(function StillLayer() {
   const { canvas } = usePlanEditor();
-  const outline = usePlan(({ draft }) => draft.outline.vertices);
+  const outline = usePlan(shownOutlineOf);
   const catalogue = usePlan((state) => state.catalogue);
   const scene = useRestingScene();
   const view = useDrawnView(

@@ -7,6 +7,7 @@ import { misfitText } from '@/services/plan/describe';
 
 import { AddPanel } from './AddPanel';
 import { GatherPanel } from './GatherPanel';
+import { HistoryPanel } from './HistoryPanel';
 import { NudgePanel } from './NudgePanel';
 import { PlacePanel } from './PlacePanel';
 import { RepeatPanel } from './RepeatPanel';
@@ -36,6 +37,8 @@ function ToolPanel() {
 }
 
 export function PlanPanel() {
+  const asOf = usePlan((state) => state.asOf);
+  if (asOf) return <HistoryPanel asOf={asOf} />;
   return (
     <>
       <MisfitBanner />

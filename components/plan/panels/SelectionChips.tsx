@@ -5,10 +5,13 @@ import { Badge } from '@/components/canvas/Badge';
 import { Chip } from '@/components/ui/Chip';
 import { useFormat } from '@/contexts/format';
 import { usePlanEditor } from '@/contexts/planEditor';
+import { useHarvestSelection } from '@/hooks/useHarvestSelection';
 import { usePlan } from '@/hooks/usePlan';
 import type { PairingKind } from '@/services/model/pairing';
-import { explainSelection } from '@/services/plan/commands/modes';
+import { selectionAdviceOf } from '@/services/plan/advice';
+import { explainSelection, openSheet } from '@/services/plan/commands/modes';
 import { neighbourNames } from '@/services/plan/describe';
+import { isSelectionOnePlant, isSelectionSaved } from '@/services/plan/selectors';
 
 function NeighbourChip({ kind }: { readonly kind: PairingKind }) {
   const format = useFormat();
@@ -25,9 +28,43 @@ function NeighbourChip({ kind }: { readonly kind: PairingKind }) {
   );
 }
 
+function WarningChip() {
+  const { t } = useFormat();
+  const { run } = usePlanEditor();
+  if (!usePlan((state) => selectionAdviceOf(state).warnings.length > 0)) return null;
+  return (
+    <Chip
+      label={t('plan.advice.warning')}
+      text={t('plan.advice.cropRotation')}
+      leading={<Badge kind="warning" size={20} />}
+      onPress={() => run(explainSelection)}
+    />
+  );
+}
+
+function SavedChips() {
+  const { t } = useFormat();
+  const { run } = usePlanEditor();
+  const harvest = useHarvestSelection();
+  const isOnePlant = usePlan(isSelectionOnePlant);
+  if (!usePlan(isSelectionSaved)) return null;
+  return (
+    <>
+      {isOnePlant && <Chip icon="basket-outline" label={t('plants.task.harvest')} onPress={harvest} />}
+      <Chip
+        icon="flag-checkered"
+        label={t('dates.finish.title')}
+        onPress={() => run(openSheet({ name: 'finish' }))}
+      />
+    </>
+  );
+}
+
 export const SelectionChips = memo(function SelectionChips() {
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
+      <SavedChips />
+      <WarningChip />
       <NeighbourChip kind="bad" />
       <NeighbourChip kind="good" />
     </ScrollView>

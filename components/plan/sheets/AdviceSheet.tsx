@@ -15,10 +15,26 @@ export function AdviceSheet({ ids }: { readonly ids: Selection }) {
   const format = useFormat();
   const { t } = format;
   const catalogue = useCatalogue();
-  const { links } = adviceAbout(usePlan(adviceOf), ids);
+  const { links, warnings } = adviceAbout(usePlan(adviceOf), ids);
+  const topics = [
+    warnings.length && t('plan.advice.cropRotation'),
+    links.length && t('plan.advice.neighbours'),
+  ];
   const nameOf = ({ plantId }: Planting) => format.plant(catalogue.get(plantId));
   return (
-    <Sheet title={t('plan.advice.neighbours')} content="form">
+    <Sheet title={topics.filter(Boolean).join(' · ')} content="form">
+      {warnings.map(({ kind, planting, earlier, finishedOn }, index) => (
+        <Row
+          key={index}
+          leading={<Badge kind="warning" size={30} />}
+          title={t(`plan.advice.${kind}.title`, { name: nameOf(planting) })}
+          detail={t(`plan.advice.${kind}.detail`, {
+            name: nameOf(earlier),
+            day: format.day(finishedOn),
+            family: format.family(catalogue.get(earlier.plantId).family),
+          })}
+        />
+      ))}
       {links.map((link) => (
         <Row
           key={pairKeyOf(link)}

@@ -4,24 +4,45 @@ import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
 import { useFormat } from '@/contexts/format';
 import { usePlanEditor } from '@/contexts/planEditor';
-import { useSelection } from '@/hooks/usePlan';
+import { useHarvestSelection } from '@/hooks/useHarvestSelection';
+import { usePlan, useSelection } from '@/hooks/usePlan';
 import { closeSheet, openSheet } from '@/services/plan/commands/modes';
 import { removeSelection } from '@/services/plan/commands/remove';
 import { straighten } from '@/services/plan/commands/reshape';
 import { selectAlike } from '@/services/plan/commands/select';
+import { isSelectionOnePlant, isSelectionSaved } from '@/services/plan/selectors';
 import { sharedAngle } from '@/services/rules/footprint';
+import { spanAround } from '@/services/rules/span';
 
 export function MoreSheet() {
-  const { t } = useFormat();
+  const { t, span } = useFormat();
   const { run, copy } = usePlanEditor();
   const { name, plant, selected, hasOnlyAreas } = useSelection();
-  const isOnePlant = selected.every(({ plantId }) => plantId === plant?.id);
+  const isOnePlant = usePlan(isSelectionOnePlant);
+  const isSaved = usePlan(isSelectionSaved);
+  const harvest = useHarvestSelection();
   function showPlant() {
     run(closeSheet);
     router.push(`/plants/${plant?.id}`);
   }
   return (
     <Sheet title={name}>
+      <Row
+        icon="calendar-edit"
+        title={t('dates.edit.title')}
+        detail={span(spanAround(selected))}
+        onPress={() => run(openSheet({ name: 'dates' }))}
+      />
+      {!isSaved && isOnePlant && (
+        <Row icon="basket-outline" title={t('plants.task.harvest')} onPress={harvest} />
+      )}
+      {!isSaved && (
+        <Row
+          icon="flag-checkered"
+          title={t('dates.finish.title')}
+          onPress={() => run(openSheet({ name: 'finish' }))}
+        />
+      )}
       {isOnePlant && <Row icon="information-outline" title={t('plan.plantDetails')} onPress={showPlant} />}
       {hasOnlyAreas && (
         <Row icon="resize" title={t('plan.size.edit')} onPress={() => run(openSheet({ name: 'size' }))} />

@@ -1,21 +1,21 @@
-import { LeaveDialog } from '@/components/ui/LeaveDialog';
 import { Overlay } from '@/components/ui/Overlay';
-import { useFormat } from '@/contexts/format';
 import { usePlanEditor } from '@/contexts/planEditor';
 import { useRuntime } from '@/contexts/runtime';
-import { useLeaveGuard, type LeaveGuard } from '@/hooks/useLeaveGuard';
-import { usePlan, useSavePlan } from '@/hooks/usePlan';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { usePlan } from '@/hooks/usePlan';
 import { closeSheet } from '@/services/plan/commands/modes';
-import { canSave, hasChanges } from '@/services/plan/selectors';
+import { hasChanges } from '@/services/plan/selectors';
 import type { Sheet } from '@/services/plan/state';
 
 import { AdviceSheet } from './AdviceSheet';
 import { HelpSheet } from './HelpSheet';
 import { MoreSheet } from './MoreSheet';
 import { OptionsSheet } from './OptionsSheet';
+import { DeleteSelectionDialog, LeavePlanDialog, SaveBeforeHarvestDialog, SaveDialog } from './PlanDialogs';
 import { PlantingListSheet } from './PlantingListSheet';
 import { PositionSheet } from './PositionSheet';
 import { RepeatSheet } from './RepeatSheet';
+import { SelectionDatesSheet } from './SelectionDatesSheet';
 import { SizeSheet } from './SizeSheet';
 
 function contentOf(sheet: Sheet) {
@@ -34,28 +34,21 @@ function contentOf(sheet: Sheet) {
       return <SizeSheet />;
     case 'position':
       return <PositionSheet />;
+    case 'dates':
+      return <SelectionDatesSheet purpose="edit" />;
+    case 'finish':
+      return <SelectionDatesSheet purpose="finish" />;
+    case 'delete':
+      return <DeleteSelectionDialog />;
+    case 'save':
+      return <SaveDialog onSaved={sheet.onSaved} />;
+    case 'saveBeforeHarvest':
+      return <SaveBeforeHarvestDialog />;
     case 'advice':
       return <AdviceSheet ids={sheet.ids} />;
     case 'repeat':
       return <RepeatSheet options={sheet.options} />;
   }
-}
-
-function LeavePlanDialog({ guard }: { readonly guard: LeaveGuard }) {
-  const { t } = useFormat();
-  const { discard } = usePlanEditor();
-  const save = useSavePlan();
-  const thenLeave = (act: () => void) => () => {
-    act();
-    guard.proceed();
-  };
-  return (
-    <LeaveDialog
-      obstacle={usePlan(canSave) ? undefined : t('plan.cannotSave')}
-      onSave={thenLeave(save)}
-      onDiscard={thenLeave(discard)}
-    />
-  );
 }
 
 /** Whatever is open over the plan, in one overlay. */

@@ -15,4 +15,5 @@ export const beds: Translation['beds'] = {
   deleteEmpty: 'In diesem Beet ist nichts gepflanzt. Das Löschen lässt sich nicht rückgängig machen.',
   deletePlanted:
     '{{plantings}}, {{harvests}} und der Verlauf des Beets werden mit gelöscht. Das lässt sich nicht rückgängig machen.',
+  toSow: '{{number}} zu säen',
 };

@@ -50,4 +50,5 @@ export const common: Translation['common'] = {
     title: 'Etwas ist schiefgelaufen',
     message: 'Diese Ansicht ließ sich nicht anzeigen. Dein Garten ist unverändert.',
   },
+  tab: { index: 'Beete', calendar: 'Kalender', journal: 'Tagebuch', summary: 'Bilanz' },
 };

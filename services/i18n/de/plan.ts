@@ -103,5 +103,33 @@ export const plan: Translation['plan'] = {
     neighbours: 'Nachbarn',
     good: '{{a}} und {{b}}: gute Nachbarn',
     bad: '{{a}} und {{b}}: schlechte Nachbarn',
+    cropRotation: 'Fruchtfolge',
+    warning: 'Warnung zur Fruchtfolge',
+    family: {
+      title: '{{name}}: zu früh dieselbe Familie',
+      detail:
+        'Vorkultur bis {{day}}: {{name}} ({{family}}). Drei Jahre Pause helfen gegen Schädlinge und Krankheiten der Familie.',
+    },
+    feeder: {
+      title: '{{name}}: Starkzehrer nach Starkzehrer',
+      detail:
+        'Vorkultur bis {{day}}: {{name}}. Gib Kompost dazu oder bau hier ein Jahr lang Genügsameres an.',
+    },
+  },
+  plantingDate: 'Pflanzdatum',
+  plantingToday: 'Heute pflanzen',
+  history: {
+    title: 'Stand vom',
+    readOnly: 'Nur zum Ansehen',
+    leave: 'Zurück zum Bearbeiten',
+    previous: 'Vorige Änderung',
+    next: 'Nächste Änderung',
+  },
+  relocation: {
+    title: 'Im Garten umgesetzt?',
+    message:
+      '{{name}}: seit über zwei Wochen im Beet. Hast du wirklich umgesetzt, merkt sich der Verlauf den alten Platz.',
+    moved: 'Im Garten umgesetzt',
+    corrected: 'Nur Plan korrigiert',
   },
 };

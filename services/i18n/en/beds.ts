@@ -9,4 +9,5 @@ export const beds = {
   unsaved: 'Unsaved changes',
   deleteEmpty: 'Nothing is planted in this bed. Deleting it cannot be undone.',
   deletePlanted: '{{plantings}}, {{harvests}} and the bed’s history go with it. This cannot be undone.',
+  toSow: '{{number}} to sow',
 } as const;

@@ -14,7 +14,7 @@ export const common = {
   undo: 'Undo',
   redo: 'Redo',
   fitToScreen: 'Fit to screen',
-  toBeds: 'Back to your beds',
+  toBeds: 'Go to your beds',
   unknownPlant: 'Unknown plant',
   plants_one: '{{count, number}} plant',
   plants_other: '{{count, number}} plants',
@@ -47,4 +47,5 @@ export const common = {
     title: 'Something went wrong',
     message: 'This screen could not be shown. Your garden is unchanged.',
   },
+  tab: { index: 'Beds', calendar: 'Calendar', journal: 'Journal', summary: 'Summary' },
 } as const;

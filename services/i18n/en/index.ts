@@ -1,8 +1,13 @@
 export { beds } from './beds';
+export { calendar } from './calendar';
 export { common } from './common';
+export { dates } from './dates';
+export { harvest } from './harvest';
 export { help } from './help';
+export { journal } from './journal';
 export { plan } from './plan';
 export { plants } from './plants';
 export { settings } from './settings';
 export { shape } from './shape';
 export { storage } from './storage';
+export { summary } from './summary';

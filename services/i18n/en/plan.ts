@@ -101,5 +101,32 @@ export const plan = {
     neighbours: 'Neighbours',
     good: '{{a}} and {{b}}: good neighbours',
     bad: '{{a}} and {{b}}: poor neighbours',
+    cropRotation: 'Crop rotation',
+    warning: 'Crop rotation warning',
+    family: {
+      title: '{{name}}: same family too soon',
+      detail:
+        'Earlier crop, until {{day}}: {{name}} ({{family}}). A three-year break helps to starve the family’s pests and diseases.',
+    },
+    feeder: {
+      title: '{{name}}: heavy feeder after heavy feeder',
+      detail: 'Earlier crop, until {{day}}: {{name}}. Add compost, or grow a lighter feeder here for a year.',
+    },
+  },
+  plantingDate: 'Planting date',
+  plantingToday: 'Planting today',
+  history: {
+    title: 'View as of',
+    readOnly: 'Read-only view',
+    leave: 'Back to editing',
+    previous: 'Previous change',
+    next: 'Next change',
+  },
+  relocation: {
+    title: 'Moved in the garden?',
+    message:
+      '{{name}}: in the ground for over two weeks. If it was really moved, history keeps its old spot.',
+    moved: 'Moved in the garden',
+    corrected: 'Correcting the plan',
   },
 } as const;

@@ -15,4 +15,5 @@ export const beds: Translation['beds'] = {
   deleteEmpty: 'En este bancal no hay nada plantado. No se puede deshacer.',
   deletePlanted:
     'También se eliminarán {{plantings}}, {{harvests}} y el historial del bancal. No se puede deshacer.',
+  toSow: '{{number}} por sembrar',
 };

@@ -16,7 +16,7 @@ export const common: Translation['common'] = {
   undo: 'Deshacer',
   redo: 'Rehacer',
   fitToScreen: 'Ajustar a la pantalla',
-  toBeds: 'Volver a tus bancales',
+  toBeds: 'Ir a tus bancales',
   unknownPlant: 'Planta desconocida',
   plants_one: '{{count, number}} planta',
   plants_other: '{{count, number}} plantas',
@@ -49,4 +49,5 @@ export const common: Translation['common'] = {
     title: 'Algo ha salido mal',
     message: 'No se ha podido mostrar esta pantalla. Tu huerto sigue igual.',
   },
+  tab: { index: 'Bancales', calendar: 'Calendario', journal: 'Diario', summary: 'Resumen' },
 };

@@ -103,5 +103,33 @@ export const plan: Translation['plan'] = {
     neighbours: 'Vecinas',
     good: '{{a}} con {{b}}: buena asociación',
     bad: '{{a}} con {{b}}: mala asociación',
+    cropRotation: 'Rotación',
+    warning: 'Aviso de rotación de cultivos',
+    family: {
+      title: '{{name}}: misma familia demasiado pronto',
+      detail:
+        'Cultivo anterior hasta el {{day}}: {{name}} ({{family}}). Tres años de descanso frenan las plagas y enfermedades de la familia.',
+    },
+    feeder: {
+      title: '{{name}}: dos cultivos exigentes seguidos',
+      detail:
+        'Cultivo anterior hasta el {{day}}: {{name}}. Añade compost o pon aquí algo menos exigente durante un año.',
+    },
+  },
+  plantingDate: 'Fecha de plantación',
+  plantingToday: 'Plantar hoy',
+  history: {
+    title: 'Ver a fecha de',
+    readOnly: 'Solo lectura',
+    leave: 'Volver a editar',
+    previous: 'Cambio anterior',
+    next: 'Cambio siguiente',
+  },
+  relocation: {
+    title: '¿Lo has movido en el huerto?',
+    message:
+      '{{name}}: más de dos semanas en la tierra. Si de verdad cambió de sitio, el historial recuerda el anterior.',
+    moved: 'Movido en el huerto',
+    corrected: 'Solo corrijo el plano',
   },
 };

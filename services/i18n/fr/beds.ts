@@ -15,4 +15,5 @@ export const beds: Translation['beds'] = {
   deleteEmpty: 'Rien n’est planté dans ce bac. La suppression est définitive.',
   deletePlanted:
     '{{plantings}}, {{harvests}} et l’historique du bac seront aussi supprimés. C’est définitif.',
+  toSow: '{{number}} à semer',
 };

@@ -16,7 +16,7 @@ export const common: Translation['common'] = {
   undo: 'Annuler la modification',
   redo: 'Rétablir',
   fitToScreen: 'Ajuster à l’écran',
-  toBeds: 'Retour à vos bacs',
+  toBeds: 'Voir vos bacs',
   unknownPlant: 'Plante inconnue',
   plants_one: '{{count, number}} plant',
   plants_other: '{{count, number}} plants',
@@ -50,4 +50,5 @@ export const common: Translation['common'] = {
     title: 'Un problème est survenu',
     message: 'Cet écran n’a pas pu s’afficher. Votre potager est intact.',
   },
+  tab: { index: 'Bacs', calendar: 'Calendrier', journal: 'Journal', summary: 'Bilan' },
 };

@@ -103,5 +103,33 @@ export const plan: Translation['plan'] = {
     neighbours: 'Voisines',
     good: '{{a}} et {{b}} : bonne association',
     bad: '{{a}} et {{b}} : mauvaise association',
+    cropRotation: 'Rotation',
+    warning: 'Alerte de rotation des cultures',
+    family: {
+      title: '{{name}} : même famille trop tôt',
+      detail:
+        'Culture précédente jusqu’au {{day}} : {{name}} ({{family}}). Trois ans de pause freinent les ravageurs et maladies de la famille.',
+    },
+    feeder: {
+      title: '{{name}} : deux cultures gourmandes de suite',
+      detail:
+        'Culture précédente jusqu’au {{day}} : {{name}}. Ajoutez du compost ou cultivez ici une plante sobre pendant un an.',
+    },
+  },
+  plantingDate: 'Date de plantation',
+  plantingToday: 'Aujourd’hui',
+  history: {
+    title: 'Voir à la date du',
+    readOnly: 'Lecture seule',
+    leave: 'Revenir à la modification',
+    previous: 'Changement précédent',
+    next: 'Changement suivant',
+  },
+  relocation: {
+    title: 'Déplacé au potager ?',
+    message:
+      '{{name}} : en terre depuis plus de deux semaines. En cas de vrai déplacement, l’historique garde l’ancienne place.',
+    moved: 'Déplacé au potager',
+    corrected: 'Je corrige le plan',
   },
 };

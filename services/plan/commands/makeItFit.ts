@@ -1,10 +1,11 @@
+import { showPlantings } from './dates';
 import { idsOf, sortBy } from '../../collections';
 import type { Planting } from '../../model/planting';
 import { nearestFit } from '../../placement/nearestFit';
-import { groundWith, groundWithout } from '../../rules/ground';
+import { groundWith } from '../../rules/ground';
 import { withPlantings } from '../draft';
 import { moveAll } from '../edits';
-import { changesOf, groundOf, misfitsOf, selectedOf, shownOf } from '../selectors';
+import { changesOf, groundOf, groundUnder, misfitsOf, selectedOf, shownOf } from '../selectors';
 import type { Command, PlanState } from '../state';
 
 /** A search that finds nothing has been through the whole bed. After a few, the bed is taken to be full. */
@@ -30,10 +31,20 @@ function groupsToFit(state: PlanState): (readonly Planting[])[] {
 }
 
 export const makeItFit: Command = (state) => {
+  if (!misfitsOf(state).length) return {};
+  const groups = groupsToFit(state);
+  // Offenders that finished before the planting date are first brought into sight.
+  if (!groups.length)
+    return showPlantings(
+      misfitsOf(state)
+        .slice(-1)
+        .map(({ planting }) => planting),
+    )(state);
+
   const moved: Planting[] = [];
   let failures = 0;
-  for (const group of groupsToFit(state)) {
-    const offset = nearestFit(groundWithout(groundWith(groundOf(state), moved), idsOf(group)), group);
+  for (const group of groups) {
+    const offset = nearestFit(groundUnder(state, group, groundWith(groundOf(state), moved)), group);
     if (offset) moved.push(...moveAll(group, offset));
     else if (++failures === MAX_FAILED_SEARCHES) break;
   }

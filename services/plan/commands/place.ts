@@ -15,7 +15,7 @@ import { put } from './put';
 
 export const arm =
   (plantId: string): Command =>
-  () => ({ tool: { name: 'place', plantId }, selection: NO_SELECTION });
+  () => ({ tool: { name: 'place', plantId }, selection: NO_SELECTION, asOf: null });
 
 function newPlanting(state: PlanState, plantId: string, { x, y }: Point): Planting {
   const bed = boxAround(state.draft.outline.vertices);

@@ -69,6 +69,16 @@ export async function gardenerOn(page) {
       await gardener.type('Inside length', text);
       await gardener.press('Apply');
     },
+    /** Opens a date chip and picks a day, after pressing the buttons that turn to its month. */
+    async pickDay(chip, day, ...turns) {
+      await gardener.press(new RegExp(`^${chip}\\s?: `), ...turns, day);
+    },
+    async logHarvest(amount, unit) {
+      await gardener.type('Amount', amount);
+      if (unit) await gardener.choose(unit);
+      await gardener.press('Save');
+      await expect(gardener.field('Amount')).toBeHidden();
+    },
     /** Saves the plan, and returns the plantings that the device then holds. */
     async save(label = 'Save') {
       await gardener.press(label);

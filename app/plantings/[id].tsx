@@ -1,0 +1,1 @@
+export { PlantingScreen as default } from '@/components/journal/PlantingScreen';

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Field, FieldError } from '@/components/ui/Field';
+import { FormSheet } from '@/components/ui/FormSheet';
+import { layout } from '@/components/ui/theme';
+import { useFormat } from '@/contexts/format';
+import { unique } from '@/services/collections';
+import type { Planting } from '@/services/model/planting';
+import type { Span } from '@/services/rules/span';
+
+import { DatePicker } from './DatePicker';
+
+interface Props {
+  /** Finishing asks only for the end. */
+  readonly purpose: 'edit' | 'finish';
+  readonly plantings: readonly Planting[];
+  readonly suggested?: Partial<Span>;
+  problemOf(redated: readonly Planting[]): string | undefined;
+  onApply(dates: Partial<Span>): void;
+}
+
+/** Changes only the dates that are picked, so plantings whose other dates differ keep their own. */
+export function DatesSheet({ purpose, plantings, suggested = {}, problemOf, onApply }: Props) {
+  const { t } = useFormat();
+  const [dates, setDates] = useState(suggested);
+  const redated = plantings.map((planting) => ({ ...planting, ...dates }));
+  const problem = problemOf(redated);
+  const ends = purpose === 'finish' ? (['finishedOn'] as const) : (['plantedOn', 'finishedOn'] as const);
+
+  return (
+    <FormSheet
+      title={t(`dates.${purpose}.title`)}
+      hint={t(`dates.${purpose}.hint`)}
+      submitLabel={purpose === 'finish' ? t('dates.finish.title') : undefined}
+      isBlocked={!!problem}
+      onSubmit={() => onApply(dates)}
+    >
+      {ends.map((end) => {
+        const [value = null, ...others] = unique(redated.map((planting) => planting[end]));
+        const text = others.length ? t('dates.mixed') : value ? undefined : t('dates.noEnd');
+        const canClear = purpose === 'edit' && end === 'finishedOn' && (value !== null || others.length > 0);
+        return (
+          <Field key={end} label={t(`dates.${end}`)}>
+            <View style={layout.wrap}>
+              <DatePicker
+                label={t(`dates.${end}`)}
+                value={value}
+                text={text}
+                onChange={(day) => setDates({ ...dates, [end]: day })}
+              />
+              {canClear && (
+                <Button
+                  look="plain"
+                  label={t('common.clear')}
+                  onPress={() => setDates({ ...dates, finishedOn: null })}
+                />
+              )}
+            </View>
+          </Field>
+        );
+      })}
+      <FieldError message={problem} />
+    </FormSheet>
+  );
+}

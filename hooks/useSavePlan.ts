@@ -1,0 +1,21 @@
+import { usePlanEditor } from '@/contexts/planEditor';
+import { useRuntime } from '@/contexts/runtime';
+import { closeSheet, openSheet } from '@/services/plan/commands/modes';
+import { harvestsAtRisk, possiblyMoved, type Relocation } from '@/services/plan/saveQuestions';
+
+/** Saves the plan, after asking what has to be asked. `onSaved` does not run if the gardener backs out. */
+export function useSavePlan(): (onSaved?: () => void, relocation?: Relocation) => void {
+  const { messages, i18n } = useRuntime();
+  const editor = usePlanEditor();
+
+  return async (onSaved, relocation) => {
+    const state = editor.store.getState();
+    const mustAsk = harvestsAtRisk(state).length || (!relocation && possiblyMoved(state).length);
+    if (mustAsk) return editor.run(openSheet({ name: 'save', onSaved }));
+
+    editor.run(closeSheet);
+    const written = editor.save(relocation);
+    onSaved?.();
+    messages.toast(i18n.t((await written) ? 'common.saved' : 'storage.writeFailed'));
+  };
+}

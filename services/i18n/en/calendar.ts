@@ -1,0 +1,15 @@
+export const calendar = {
+  today: 'Ideal today',
+  year: 'Timeline',
+  source: { beds: 'In your beds', favourites: 'Your favourites', catalogue: 'From the catalogue' },
+  noFrost: { title: 'Your garden year', message: 'Every date here counts from the last frost of spring.' },
+  restDay: {
+    title: 'Nothing to do today',
+    message: 'No window for sowing, planting out or harvesting is open.',
+    action: 'See the whole year',
+  },
+  noPlants: {
+    title: 'No plants yet',
+    message: 'Plants in your beds and your favourites get a timeline here.',
+  },
+} as const;

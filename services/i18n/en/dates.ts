@@ -1,0 +1,17 @@
+export const dates = {
+  today: 'Today',
+  from: 'from {{day}}',
+  plantedOn: 'Start',
+  finishedOn: 'End',
+  mixed: 'Several dates',
+  noEnd: 'No end yet',
+  edit: { title: 'Change dates', hint: 'The spot is free for the next crop from the end date on.' },
+  finish: { title: 'Finish', hint: 'This frees the spot from that day on. Harvests and history are kept.' },
+  endsEarly: 'The end cannot be before the start, {{day}}.',
+  harvestOutside: 'The harvest of {{day}} would fall outside these dates.',
+  clash: 'The spot is taken at that time by {{name}} ({{span}}).',
+  previousYear: 'Previous year',
+  previousMonth: 'Previous month',
+  nextMonth: 'Next month',
+  nextYear: 'Next year',
+} as const;

@@ -1,0 +1,27 @@
+export const harvest = {
+  log: 'Log a harvest',
+  edit: 'Edit harvest',
+  saved: 'Harvest saved',
+  remove: 'Delete harvest',
+  removeQuestion: 'Delete this harvest?',
+  date: 'Date',
+  amount: 'Amount',
+  unit: 'Unit',
+  note: 'Note',
+  units: { unit: 'Units', g: 'g', kg: 'kg', bunch: 'Bunches' },
+  counted: {
+    unit_one: '{{amount}} unit',
+    unit_other: '{{amount}} units',
+    bunch_one: '{{amount}} bunch',
+    bunch_other: '{{amount}} bunches',
+  },
+  notPositive: 'The amount must be more than zero.',
+  tooLarge: 'The amount can be at most {{max, number}}.',
+  future: 'That day is still ahead. Choose today or an earlier day.',
+  outsideSpan: 'That day is outside the planting’s dates ({{span}}).',
+  saveFirst: {
+    title: 'Save the plan first?',
+    message: 'A harvest belongs to a saved planting.',
+    action: 'Save and go on',
+  },
+} as const;

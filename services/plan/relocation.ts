@@ -1,0 +1,36 @@
+import memoizeOne from 'memoize-one';
+
+import { byId } from '../collections';
+import { sameSpot, type Draft } from './draft';
+import { addDays, type Day } from '../measures/day';
+import type { Planting } from '../model/planting';
+import { holdsGroundOn } from '../rules/span';
+
+/** After standing for longer than this, a planting that changes place may really have been dug up and moved. */
+const SETTLING_DAYS = 14;
+
+/** Tells, from the saved plan, which edits may be moves in the garden and not corrections. */
+export const relocationsFrom = memoizeOne((saved: Draft, today: Day) => {
+  const isStanding = (planting: Planting) => planting.plantedOn < today && holdsGroundOn(planting, today);
+  const standing = byId(saved.plantings.filter(isStanding));
+  const settledBefore = addDays(today, -SETTLING_DAYS);
+
+  const savedOf = (planting: Planting) => (isStanding(planting) ? standing.get(planting.id) : undefined);
+  const isEstablished = (planting: Planting) => (savedOf(planting)?.plantedOn ?? today) < settledBefore;
+  const hasLeftItsSpot = (planting: Planting) => !sameSpot(planting, savedOf(planting) ?? planting);
+
+  return {
+    isEstablished,
+    /** Until Save asks, such a planting is taken to stand on its new spot only from today. */
+    mayBeMoved: (planting: Planting) => isEstablished(planting) && hasLeftItsSpot(planting),
+    /** The old record, which finishes today, and its successor. None if the planting has stayed where it was. */
+    recordsOfMove(planting: Planting, newId: () => string): Planting[] {
+      const old = savedOf(planting);
+      if (!old || !hasLeftItsSpot(planting)) return [];
+      return [
+        { ...old, plantedOn: planting.plantedOn, finishedOn: today },
+        { ...planting, id: newId(), plantedOn: today, movedFromId: old.id },
+      ];
+    },
+  };
+});
