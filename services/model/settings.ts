@@ -24,6 +24,8 @@ export const settingsSchema = z.object({
   showWelcome: z.boolean().optional(),
   /** Absent means on. */
   snapping: z.boolean().optional(),
+  /** Set once a store has confirmed the purchase, and never taken back. */
+  isPurchased: z.boolean().optional(),
   favouritePlantIds: z.array(idSchema).optional(),
 });
 export type Settings = z.infer<typeof settingsSchema>;

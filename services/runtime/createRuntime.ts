@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { createMessages } from './messages';
+import { createPurchase } from './purchase';
 import { createRegistry } from './registry';
 import type { Services } from './services';
 import { createGardenStore } from '../garden/gardenStore';
@@ -36,6 +37,7 @@ export function createRuntime(services: Services) {
     i18n,
     today,
     messages: createMessages(),
+    purchase: services.entitlement && createPurchase(services.entitlement, garden),
     clipboard: createStore<{ plantings: readonly Planting[] }>(() => ({ plantings: [] })),
     planEditors: createRegistry<PlanEditor>(),
     shapeEditors: createRegistry<ShapeEditor>(),

@@ -63,23 +63,30 @@ export async function readDocument(
 /** At least the size in UTF-8, which needs up to three bytes for each unit outside ASCII. */
 const bytesOf = (text: string) => text.length + 2 * text.replace(/[ -~]+/g, '').length;
 
-const partText = (items: readonly string[]) => `{"version":${FORMAT_VERSION},"items":[${items.join(',')}]}`;
+const partText = (items: string) => `{"version":${FORMAT_VERSION},"items":[${items}]}`;
 
-function splitItems(items: readonly unknown[]): string[] {
-  const room = MAX_VALUE_BYTES - partText([]).length;
-  const parts: string[][] = [];
-  let used = Infinity;
-  for (const item of items) {
-    const text = JSON.stringify(item);
+/** Leaves room for the fields around the items. */
+const MAX_ITEMS_BYTES = MAX_VALUE_BYTES - 256;
+const BATCH_LENGTH = 100;
+
+/** The items as JSON without its brackets, in as few runs as fit a value each. Each item is written out only once. */
+function runsOf(items: readonly unknown[]): string[] {
+  const runs: string[][] = [];
+  let room = 0;
+  function add(batch: readonly unknown[]): void {
+    const text = JSON.stringify(batch).slice(1, -1);
     const bytes = bytesOf(text) + ','.length;
-    if (used + bytes > room) {
-      parts.push([]);
-      used = 0;
+    if (bytes > MAX_ITEMS_BYTES && batch.length > 1) return batch.forEach((item) => add([item]));
+    if (bytes > room) {
+      runs.push([]);
+      room = MAX_ITEMS_BYTES;
     }
-    parts.at(-1)?.push(text);
-    used += bytes;
+    runs.at(-1)?.push(text);
+    room -= bytes;
   }
-  return parts.map(partText);
+  for (let start = 0; start < items.length; start += BATCH_LENGTH)
+    add(items.slice(start, start + BATCH_LENGTH));
+  return runs.map((run) => run.join(','));
 }
 
 export interface Encoding {
@@ -92,18 +99,20 @@ export interface Encoding {
 
 /** New parts avoid `takenKeys`, so the stored document stays whole until its head is replaced. */
 export function encodeDocument(key: string, document: Document, takenKeys: readonly string[]): Encoding {
-  const whole = JSON.stringify(document);
   const { items, ...rest } = document;
   const parts = new Map<string, string>();
-  const isSmall = whole.length <= MAX_VALUE_BYTES && bytesOf(whole) <= MAX_VALUE_BYTES;
-  if (!items || isSmall) return { whole, head: whole, parts };
+  const runs = runsOf(items ?? []);
+  const whole = items
+    ? `${JSON.stringify(rest).slice(0, -1)},"items":[${runs.join(',')}]}`
+    : JSON.stringify(rest);
+  if (runs.length <= 1) return { whole, head: whole, parts };
 
   let number = 0;
-  for (const text of splitItems(items)) {
+  for (const run of runs) {
     let partKey;
     do partKey = `${key}.part.${number++}`;
     while (takenKeys.includes(partKey));
-    parts.set(partKey, text);
+    parts.set(partKey, partText(run));
   }
   return { whole, head: JSON.stringify({ ...rest, parts: [...parts.keys()] }), parts };
 }
