@@ -1,17 +1,24 @@
-import { useIsFocused } from 'expo-router';
-import { useState } from 'react';
-import { useShallow } from 'zustand/react/shallow';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
+import { shallow } from 'zustand/shallow';
 
-import type { Garden } from '@/services/model/garden';
+import { useRuntime } from '@/contexts/runtime';
+import type { GardenState } from '@/services/garden/gardenStore';
 
-import { useGarden } from './useGarden';
+const recordsOf = ({ garden: { beds, plantings, harvests } }: GardenState) => ({ beds, plantings, harvests });
 
 /** The garden's records, held still while the tab is out of sight, so that a save does not pay for redoing its sums. */
-export function useRecords(): Pick<Garden, 'beds' | 'plantings' | 'harvests'> {
-  const latest = useGarden(
-    useShallow(({ beds, plantings, harvests }: Garden) => ({ beds, plantings, harvests })),
+export function useRecords() {
+  const { store } = useRuntime().garden;
+  const [records, setRecords] = useState(() => recordsOf(store.getState()));
+  useFocusEffect(
+    useCallback(() => {
+      function follow(state: GardenState) {
+        if (!shallow(records, recordsOf(state))) setRecords(recordsOf(state));
+      }
+      follow(store.getState());
+      return store.subscribe(follow);
+    }, [store, records]),
   );
-  const [shown, setShown] = useState(latest);
-  if (useIsFocused() && shown !== latest) setShown(latest);
-  return shown;
+  return records;
 }

@@ -1,4 +1,4 @@
-import { router, useIsFocused } from 'expo-router';
+import { router, useNavigation } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useRuntime } from '@/contexts/runtime';
@@ -7,11 +7,11 @@ import { findBed } from '@/services/garden/beds';
 /** Leaving a plan saves or discards its draft. One that is there at launch was interrupted, so it is reopened. */
 export function useResumeDraft(): void {
   const { garden, claimLaunch } = useRuntime();
-  const isFocused = useIsFocused();
+  const navigation = useNavigation();
   useEffect(() => {
-    if (!claimLaunch() || !isFocused) return;
+    if (!claimLaunch() || !navigation.isFocused()) return;
     const stored = garden.store.getState().garden;
     const draft = stored.drafts.at(-1);
     if (draft && findBed(stored, draft.id)) router.push(`/beds/${draft.id}`);
-  }, [garden, claimLaunch, isFocused]);
+  }, [garden, claimLaunch, navigation]);
 }

@@ -13,6 +13,15 @@ export function groupBy<Item, Key>(
   return groups;
 }
 
+export const mapValues = <Key extends string, From, To>(
+  record: Record<Key, From>,
+  convert: (value: From) => To,
+) =>
+  Object.fromEntries(Object.entries<From>(record).map(([key, value]) => [key, convert(value)])) as Record<
+    Key,
+    To
+  >;
+
 /** From one to `last`. */
 export const countUpTo = (last: number): number[] => Array.from({ length: last }, (_, index) => index + 1);
 

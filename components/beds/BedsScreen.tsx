@@ -11,6 +11,7 @@ import { GUTTER } from '@/components/ui/theme';
 import { useFormat } from '@/contexts/format';
 import { useColumns } from '@/hooks/useColumns';
 import { useGarden } from '@/hooks/useGarden';
+import { useIsLocked } from '@/hooks/usePurchase';
 import { useResumeDraft } from '@/hooks/useResumeDraft';
 import type { Bed } from '@/services/model/bed';
 
@@ -24,9 +25,14 @@ export function BedsScreen() {
   const showWelcome = useGarden(({ settings }) => settings.showWelcome);
   const { columns, columnWidth } = useColumns(GUTTER);
   const [menuBed, setMenuBed] = useState<Bed | null>(null);
+  const isLocked = useIsLocked();
   useResumeDraft();
 
-  const create = { icon: 'plus', label: t('beds.create'), onPress: () => router.push('/beds/new') } as const;
+  const create = {
+    icon: 'plus',
+    label: t('beds.create'),
+    onPress: () => router.push(isLocked ? '/settings' : '/beds/new'),
+  } as const;
   return (
     <Screen title={t('beds.title')}>
       <TabHeader title={t('beds.title')} />

@@ -1,9 +1,11 @@
 import { memo, type PropsWithChildren } from 'react';
-import Svg, { Path } from 'react-native-svg';
+import Svg from 'react-native-svg';
 
 import { layout } from '@/components/ui/theme';
 import type { Viewport } from '@/services/canvas/camera';
 import type { Ink } from '@/services/drawing/ink';
+
+import { renderPath } from './renderPath';
 
 const InkPath = memo(function InkPath({ id, d, fill = 'none', stroke, strokeWidth, dash, isSharp }: Ink) {
   const line = stroke && {
@@ -12,7 +14,7 @@ const InkPath = memo(function InkPath({ id, d, fill = 'none', stroke, strokeWidt
     strokeDasharray: dash,
     ...(!isSharp && ({ strokeLinecap: 'round', strokeLinejoin: 'round' } as const)),
   };
-  return <Path testID={id} d={d} fill={fill} {...line} />;
+  return renderPath(id, { d, fill, ...line });
 });
 
 export const Inks = memo(function Inks({ inks }: { readonly inks: readonly Ink[] }) {

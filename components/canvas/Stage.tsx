@@ -1,5 +1,5 @@
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/IconButton';
@@ -31,9 +31,10 @@ export function Stage({ canvas, label, panel, panelPx, tools, controls, children
   const { bottom } = useSafeAreaInsets();
   const styles = useStyles();
 
-  useEffect(() => {
-    if (isShort) canvas.cover(0);
-  }, [canvas, isShort]);
+  function measurePanel({ nativeEvent }: LayoutChangeEvent) {
+    const { height } = nativeEvent.layout;
+    if (height) canvas.cover(isShort ? 0 : height + (isWide ? bottom + GUTTER : 0));
+  }
 
   return (
     <MaxTextScale value={BAR_TEXT_SCALE}>
@@ -58,9 +59,7 @@ export function Stage({ canvas, label, panel, panelPx, tools, controls, children
             isWide ? [styles.floating, { marginBottom: bottom + GUTTER }] : { paddingBottom: bottom },
             isShort && styles.side,
           ]}
-          onLayout={({ nativeEvent }) =>
-            canvas.cover(isShort ? 0 : nativeEvent.layout.height + (isWide ? bottom + GUTTER : 0))
-          }
+          onLayout={measurePanel}
         >
           <ScrollView
             keyboardShouldPersistTaps="handled"

@@ -10,7 +10,8 @@ import { unique } from '@/services/collections';
 import type { Planting } from '@/services/model/planting';
 import type { Span } from '@/services/rules/span';
 
-import { DatePicker } from './DatePicker';
+import { DateChip } from './DatePicker';
+import { DaySheet } from './DaySheet';
 
 interface Props {
   /** Finishing asks only for the end. */
@@ -23,12 +24,23 @@ interface Props {
 
 /** Changes only the dates that are picked, so plantings whose other dates differ keep their own. */
 export function DatesSheet({ purpose, plantings, suggested = {}, problemOf, onApply }: Props) {
-  const { t } = useFormat();
+  const { t, day } = useFormat();
   const [dates, setDates] = useState(suggested);
+  const [picking, setPicking] = useState<keyof Span | null>(null);
   const redated = plantings.map((planting) => ({ ...planting, ...dates }));
   const problem = problemOf(redated);
   const ends = purpose === 'finish' ? (['finishedOn'] as const) : (['plantedOn', 'finishedOn'] as const);
 
+  if (picking) {
+    return (
+      <DaySheet
+        title={t(`dates.${picking}`)}
+        value={redated[0]?.[picking] ?? null}
+        onChange={(picked) => setDates({ ...dates, [picking]: picked })}
+        onClose={() => setPicking(null)}
+      />
+    );
+  }
   return (
     <FormSheet
       title={t(`dates.${purpose}.title`)}
@@ -39,17 +51,12 @@ export function DatesSheet({ purpose, plantings, suggested = {}, problemOf, onAp
     >
       {ends.map((end) => {
         const [value = null, ...others] = unique(redated.map((planting) => planting[end]));
-        const text = others.length ? t('dates.mixed') : value ? undefined : t('dates.noEnd');
+        const text = others.length ? t('dates.mixed') : value ? day(value) : t('dates.noEnd');
         const canClear = purpose === 'edit' && end === 'finishedOn' && (value !== null || others.length > 0);
         return (
           <Field key={end} label={t(`dates.${end}`)}>
             <View style={layout.wrap}>
-              <DatePicker
-                label={t(`dates.${end}`)}
-                value={value}
-                text={text}
-                onChange={(day) => setDates({ ...dates, [end]: day })}
-              />
+              <DateChip label={t(`dates.${end}`)} text={text} onPress={() => setPicking(end)} />
               {canClear && (
                 <Button
                   look="plain"

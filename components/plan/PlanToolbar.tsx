@@ -15,7 +15,7 @@ import { setPlantingDate, viewAsOf } from '@/services/plan/commands/dates';
 import { toggleSelectMode } from '@/services/plan/commands/modes';
 import { redo, undo } from '@/services/plan/commands/undo';
 
-function DateChip() {
+function PlanDate() {
   const { t, day, shortDay } = useFormat();
   const { run } = usePlanEditor();
   const { width, textScale } = useLayout();
@@ -39,7 +39,7 @@ function DateChip() {
       isOn={!!chosenDate}
       label={t('plan.plantingDate')}
       text={text}
-      value={chosenDate}
+      value={chosenDate ?? today}
       onChange={(picked) => run(setPlantingDate(picked))}
     />
   );
@@ -74,7 +74,7 @@ export function PlanToolbar() {
     <MaxTextScale value={useLayout().isCramped ? 1 : BAR_TEXT_SCALE}>
       <View style={styles.toolbar}>
         <View style={styles.date}>
-          <DateChip />
+          <PlanDate />
         </View>
         {isEditing && <EditingButtons />}
       </View>

@@ -17,9 +17,9 @@ export function PlantFacts({ plant }: { readonly plant: Plant }) {
   const facts = [
     [t('plants.spacing'), format.spacing(plant)],
     [t('plants.height'), format.length(plant.heightCm)],
-    [t('plants.filter.sun'), t(`plants.trait.${plant.sun}`)],
-    [t('plants.filter.nutrientDemand'), t(`plants.trait.${plant.nutrientDemand}`)],
-    [t('plants.placement'), t(`plants.trait.${plant.placement}`)],
+    [t('plants.filter.sun'), format.trait(plant.sun)],
+    [t('plants.filter.nutrientDemand'), format.trait(plant.nutrientDemand)],
+    [t('plants.placement'), format.trait(plant.placement)],
     [t('plants.family'), format.family(plant.family)],
   ];
   return (

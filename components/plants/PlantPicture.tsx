@@ -34,7 +34,12 @@ export function PhotoOrIcon({ uri, category, size }: PhotoProps) {
       style={[styles.soil, square]}
     >
       {hasPhoto ? (
-        <Image source={{ uri }} alt="" style={[square, styles.soil]} onError={() => setBrokenUri(uri)} />
+        <Image
+          source={{ uri }}
+          accessibilityLabel=""
+          style={[square, styles.soil]}
+          onError={() => setBrokenUri(uri)}
+        />
       ) : (
         <Icon
           name={CATEGORY_ICONS[category]}

@@ -67,8 +67,8 @@ export function SuggestionList({ search: { query, filters, clear }, bedPlants, h
           onChoose={onChoose}
         />
       )}
-      initialNumToRender={6}
-      windowSize={3}
+      key={query}
+      initialNumToRender={5}
       contentContainerStyle={styles.list}
       ListHeaderComponent={header}
       ListEmptyComponent={

@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { useState } from 'react';
 
 import { useFormat } from '@/contexts/format';
 import { useRuntime } from '@/contexts/runtime';
@@ -16,6 +17,8 @@ import { ShapeEditorView } from './ShapeEditorView';
 export function NewBedScreen() {
   const { t, units } = useFormat();
   const { newId } = useRuntime().services;
+  // Made once, so that a second tap on Save cannot create the bed twice.
+  const [id] = useState(newId);
   const today = useToday();
   const changeGarden = useChangeGarden();
   const suggestedName = useGarden(({ beds }) =>
@@ -24,7 +27,6 @@ export function NewBedScreen() {
   const { editor, guard } = useShapeSession('new', suggestedName, templateOutline('rect', units));
 
   function save(name: string, outline: Outline) {
-    const id = newId();
     changeGarden(putBed({ id, name, ...atOrigin(outline), createdAt: today }));
     return () => router.replace(`/beds/${id}`);
   }

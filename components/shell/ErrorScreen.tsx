@@ -7,7 +7,8 @@ import { DeadEnd } from './DeadEnd';
 export function ErrorScreen({ retry }: ErrorBoundaryProps) {
   const { t } = useFormat();
   function startOver() {
-    router.dismissTo('/');
+    if (router.canDismiss()) router.dismissAll();
+    router.navigate('/');
     void retry();
   }
   return (

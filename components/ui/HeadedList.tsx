@@ -42,9 +42,10 @@ export function HeadedList<Item extends object, Group extends string>({
       keyExtractor={(line) => (typeof line === 'string' ? line : keyOf(line))}
       renderItem={renderLine}
       keyboardShouldPersistTaps="handled"
-      initialNumToRender={10}
+      initialNumToRender={7}
+      updateCellsBatchingPeriod={16}
       maxToRenderPerBatch={5}
-      windowSize={5}
+      windowSize={3}
       {...list}
     />
   );

@@ -32,7 +32,7 @@ export function Input({ label, icon, unit, isInvalid, onBlur, ...rest }: InputPr
         maxFontSizeMultiplier={maxFontSizeMultiplier}
         placeholderTextColor={colors.muted}
         cursorColor={colors.primary}
-        style={[styles.text, font]}
+        style={[styles.text, { fontFamily: font.fontFamily, fontSize: font.fontSize }]}
         onFocus={() => setFocused(true)}
         onBlur={(event) => {
           setFocused(false);

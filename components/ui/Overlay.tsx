@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { requiredContext } from '@/contexts/requiredContext';
+import { useFocusReturn } from '@/hooks/useOverlayFocus';
 
 import { MaxTextScale } from './Text';
 import { layout, useColors } from './theme';
@@ -17,6 +18,7 @@ export { useOverlay };
  */
 export function Overlay({ onClose, children }: PropsWithChildren<{ onClose(): void }>) {
   const titleId = useId();
+  useFocusReturn();
   const overlay = useMemo(() => ({ titleId, close: onClose }), [titleId, onClose]);
   const { top, left, right } = useSafeAreaInsets();
   const frame = {

@@ -17,9 +17,11 @@ interface Props extends PropsWithChildren {
   readonly content?: 'menu' | 'form' | 'list';
   /** Stays in sight above the keyboard. */
   readonly actions?: ReactNode;
+  /** For a sheet that leads back to another, instead of closing its overlay. */
+  onClose?(): void;
 }
 
-export function Sheet({ title, content = 'menu', actions, children }: Props) {
+export function Sheet({ title, content = 'menu', actions, onClose, children }: Props) {
   const { t } = useFormat();
   const { titleId, close } = useOverlay();
   const styles = useStyles();
@@ -38,7 +40,7 @@ export function Sheet({ title, content = 'menu', actions, children }: Props) {
           <Text id={titleId} variant="title" heading={2} style={layout.fill}>
             {title}
           </Text>
-          <IconButton icon="close" label={t('common.close')} onPress={close} />
+          <IconButton icon="close" label={t('common.close')} onPress={onClose ?? close} />
         </View>
       </MaxTextScale>
       {content === 'list' ? (

@@ -1,9 +1,10 @@
 import { createContext, use } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
 
 import { useRuntime } from '@/contexts/runtime';
+import { mapValues } from '@/services/collections';
 
-import { TYPE, useColors, type ColorName } from './theme';
+import { themedStyles, TYPE, type ColorName } from './theme';
 
 const LINE_HEIGHT = 1.3;
 
@@ -14,12 +15,23 @@ export const MaxTextScale = createContext(Infinity);
 
 export type TextVariant = keyof typeof TYPE;
 
+const fontAt = ({ fontFamily, fontSize }: (typeof TYPE)[TextVariant], scale = 1) => ({
+  fontFamily,
+  fontSize: fontSize * scale,
+  lineHeight: Math.round(fontSize * scale * LINE_HEIGHT),
+  flexShrink: 1,
+  minWidth: 0,
+});
+
+// In a browser, registered styles are much cheaper than inline ones, and nothing is rendered as often as text.
+const usualFonts = StyleSheet.create(mapValues(TYPE, fontAt));
+const useInks = themedStyles((colors) => mapValues(colors, (color) => ({ color })));
+
 /** Font props that follow both the system's text size and one that the entry point handed in. */
 export function useFont(variant: TextVariant) {
-  const { fontFamily, fontSize: baseSize, maxScale } = TYPE[variant];
-  const maxFontSizeMultiplier = Math.min(maxScale, use(MaxTextScale));
-  const fontSize = baseSize * Math.min(useRuntime().services.textScale ?? 1, maxFontSizeMultiplier);
-  return { maxFontSizeMultiplier, font: { fontFamily, fontSize } };
+  const maxFontSizeMultiplier = Math.min(TYPE[variant].maxScale, use(MaxTextScale));
+  const scale = Math.min(useRuntime().services.textScale ?? 1, maxFontSizeMultiplier);
+  return { maxFontSizeMultiplier, font: scale === 1 ? usualFonts[variant] : fontAt(TYPE[variant], scale) };
 }
 
 interface Props extends TextProps {
@@ -31,18 +43,12 @@ interface Props extends TextProps {
 
 export function Text({ variant = 'body', color = 'text', heading, style, ...rest }: Props) {
   const { font, maxFontSizeMultiplier } = useFont(variant);
-  const own = {
-    ...font,
-    lineHeight: Math.round(font.fontSize * LINE_HEIGHT),
-    color: useColors()[color],
-    flexShrink: 1,
-    minWidth: 0,
-  };
+  const ink = useInks()[color];
   return (
     <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading })}
       maxFontSizeMultiplier={maxFontSizeMultiplier}
-      style={[own, style]}
+      style={[font, ink, style]}
       {...rest}
     />
   );

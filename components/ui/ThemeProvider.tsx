@@ -2,58 +2,35 @@ import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type PropsWithChildren } from 'react';
 import { useColorScheme } from 'react-native';
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  PaperProvider,
-  type MD3Theme,
-} from 'react-native-paper';
+import { configureFonts, DefaultTheme, PaperProvider, type MD3Theme } from 'react-native-paper';
 
 import { useGarden } from '@/hooks/useGarden';
 
 import { ColorsContext, DARK, FONTS, LIGHT, type Colors } from './theme';
 
-function paperTheme(base: MD3Theme, colors: Colors): MD3Theme {
-  const { background, card, sunken, text, muted, line, primary, onPrimary, tint, danger, scrim } = colors;
+/** Both start from `DefaultTheme`: Paper's Babel plugin does not know the MD3 themes, and would bundle all of Paper. */
+function paperTheme(colors: Colors): MD3Theme {
+  const { background, card, text, primary, onPrimary } = colors;
   return {
-    ...base,
-    fonts: configureFonts({ config: { fontFamily: FONTS.regular, fontWeight: '400' } }),
+    ...DefaultTheme,
+    dark: colors === DARK,
+    fonts: configureFonts({ config: { fontFamily: FONTS.regular } }),
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       primary,
       onPrimary,
-      primaryContainer: tint,
-      onPrimaryContainer: text,
-      secondary: primary,
-      secondaryContainer: tint,
-      onSecondaryContainer: text,
       background,
       onBackground: text,
       surface: card,
       onSurface: text,
-      surfaceVariant: sunken,
-      onSurfaceVariant: muted,
       inverseSurface: text,
       inverseOnSurface: background,
-      outline: muted,
-      outlineVariant: line,
-      error: danger,
-      backdrop: scrim,
-      elevation: {
-        level0: 'transparent',
-        level1: card,
-        level2: card,
-        level3: card,
-        level4: card,
-        level5: card,
-      },
     },
   };
 }
 
-const PAPER_LIGHT = paperTheme(MD3LightTheme, LIGHT);
-const PAPER_DARK = paperTheme(MD3DarkTheme, DARK);
+const PAPER_LIGHT = paperTheme(LIGHT);
+const PAPER_DARK = paperTheme(DARK);
 
 export function ThemeProvider({ children }: PropsWithChildren) {
   const choice = useGarden(({ settings }) => settings.theme);

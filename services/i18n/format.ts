@@ -97,6 +97,7 @@ export function createFormat(t: TFunction, language: Language, units: Units, loc
     byName: perObject((plants: readonly Plant[]) =>
       [...plants].sort((a, b) => collator().compare(nameOf(a), nameOf(b))),
     ),
+    trait: (value: Plant['category' | 'placement' | 'sun' | 'nutrientDemand']) => t(`plants.trait.${value}`),
     family(family: string) {
       const known = FAMILIES.find((each) => each === family);
       return known ? t(`plants.families.${known}`) : family;

@@ -2,7 +2,7 @@ import memoizeOne from 'memoize-one';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { idsOf, sortBy, uniqueBy } from '../collections';
-import { findingsOf, groundOf, relocationsOf, shownSetOf } from './selectors';
+import { findingsOf, groundOf, relocationsOf, shownOf, shownSetOf } from './selectors';
 import type { PlanState, Selection } from './state';
 import type { Planting } from '../model/planting';
 import { cropRotationWarnings, type CropRotationWarning } from '../rules/cropRotation';
@@ -17,10 +17,11 @@ export interface Advice {
   readonly warnings: readonly CropRotationWarning[];
 }
 
-const allLinksOf = findingsOf(
+const linksOf = findingsOf(
   ({ catalogue }) => [catalogue],
   (catalogue) =>
     localRule(NEIGHBOUR_REACH_CM, (planting, ground) => linksAround(planting, ground, catalogue)),
+  shownOf,
 );
 
 const sameItems = <Item>([a]: [readonly Item[]], [b]: [readonly Item[]]) => shallow(a, b);
@@ -30,7 +31,7 @@ const movesOf = memoizeOne((plantings: readonly Planting[]) =>
   movesAmong(plantings.filter((planting) => planting.movedFromId || movesIn(plantings).nextOf(planting))),
 );
 
-const allWarningsOf = findingsOf(
+const warningsOf = findingsOf(
   (state) => [state.catalogue, movesOf(state.draft.plantings), relocationsOf(state), state.today],
   (catalogue, moves, { mayBeMoved }, today) =>
     localRule(0, (planting, ground) =>
@@ -40,6 +41,7 @@ const allWarningsOf = findingsOf(
         moves,
       }),
     ),
+  shownOf,
 );
 
 /** The advice that involves only the plantings that pass a test. */
@@ -57,7 +59,7 @@ const amongShown = memoizeOne(
 );
 
 export const adviceOf = (state: PlanState): Advice =>
-  amongShown(allLinksOf(state), allWarningsOf(state), shownSetOf(state));
+  amongShown(linksOf(state), warningsOf(state), shownSetOf(state));
 
 /** The advice for plantings that are being dragged over the rest of the ground. */
 export function adviceInHand(state: PlanState, plantings: readonly Planting[]): Advice {

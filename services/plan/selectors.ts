@@ -99,12 +99,13 @@ export const hasChanges = (state: PlanState): boolean => !isEmpty(changesOf(stat
 export function findingsOf<Inputs extends unknown[], Finding>(
   inputsOf: (state: PlanState) => [...Inputs],
   setUp: (...inputs: Inputs) => LocalRule<Finding>,
+  judgedOf = ({ draft }: PlanState) => draft.plantings,
 ): (state: PlanState) => readonly Finding[] {
   const ruleFor = memoizeOne(setUp);
-  const apply = memoizeOne((rule: LocalRule<Finding>, draft: Draft) =>
-    rule(draft.plantings, indexDraft(draft)),
+  const apply = memoizeOne((rule: LocalRule<Finding>, draft: Draft, judged: readonly Planting[]) =>
+    rule(draft.plantings, indexDraft(draft), judged),
   );
-  return (state) => apply(ruleFor(...inputsOf(state)), state.draft);
+  return (state) => apply(ruleFor(...inputsOf(state)), state.draft, judgedOf(state));
 }
 
 export const misfitsOf = findingsOf(

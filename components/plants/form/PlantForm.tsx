@@ -5,10 +5,9 @@ import { useForm } from 'react-hook-form';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { ChoiceField, TextField } from '@/components/ui/Field';
 import { goBack, Header } from '@/components/ui/Header';
+import { Later } from '@/components/ui/Later';
 import { LeaveDialog } from '@/components/ui/LeaveDialog';
-import { LengthField } from '@/components/ui/LengthField';
 import { Overlay } from '@/components/ui/Overlay';
 import { Page, Screen } from '@/components/ui/Screen';
 import { useFormat } from '@/contexts/format';
@@ -16,19 +15,11 @@ import { useCustomPlant } from '@/hooks/useCustomPlant';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { usePhotoChoice } from '@/hooks/usePhoto';
 import { plantForm, plantText } from '@/services/forms/plant';
-import {
-  CATEGORIES,
-  FAMILIES,
-  NUTRIENT_DEMANDS,
-  PLACEMENTS,
-  SUN_LEVELS,
-  TASKS,
-  type Plant,
-} from '@/services/model/plant';
+import type { Plant } from '@/services/model/plant';
 
 import { DeletePlant } from './DeletePlant';
-import { PeriodField } from './PeriodField';
 import { PhotoField } from './PhotoField';
+import { FurtherFields, MainFields } from './PlantFields';
 
 interface Props {
   readonly plant: Plant;
@@ -62,8 +53,6 @@ export function PlantForm({ plant, isNew, onSaved }: Props) {
   }
 
   const title = t(isNew ? 'plants.form.new' : 'plants.form.edit');
-  const trait = (value: Plant['category' | 'placement' | 'sun' | 'nutrientDemand']) =>
-    t(`plants.trait.${value}`);
   return (
     <Screen title={title}>
       <Header title={title}>
@@ -71,55 +60,13 @@ export function PlantForm({ plant, isNew, onSaved }: Props) {
       </Header>
       <Page>
         <Card>
-          <TextField control={control} name="name" label={t('plants.form.name')} />
-          <LengthField control={control} name="spacingInRow" label={t('plants.form.inRow')} />
-          <ChoiceField
-            control={control}
-            name="placement"
-            label={t('plants.placement')}
-            options={PLACEMENTS}
-            textOf={trait}
-          />
-          <ChoiceField
-            control={control}
-            name="category"
-            label={t('plants.filter.category')}
-            options={CATEGORIES}
-            textOf={trait}
-          />
+          <MainFields control={control} />
           <PhotoField control={control} photo={photo} />
         </Card>
-        <Card title={t('plants.form.details')}>
-          <LengthField control={control} name="spacingBetweenRows" label={t('plants.form.betweenRows')} />
-          <LengthField control={control} name="heightCm" label={t('plants.height')} />
-          <ChoiceField
-            control={control}
-            name="sun"
-            label={t('plants.filter.sun')}
-            options={SUN_LEVELS}
-            textOf={trait}
-          />
-          <ChoiceField
-            control={control}
-            name="nutrientDemand"
-            label={t('plants.filter.nutrientDemand')}
-            options={NUTRIENT_DEMANDS}
-            textOf={trait}
-          />
-          <ChoiceField
-            control={control}
-            name="family"
-            label={t('plants.family')}
-            options={FAMILIES as readonly string[]}
-            textOf={format.family}
-          />
-        </Card>
-        <Card title={t('plants.form.periods')}>
-          {TASKS.map((task) => (
-            <PeriodField key={task} control={control} task={task} />
-          ))}
-        </Card>
-        {!isNew && <DeletePlant plant={plant} onDelete={remove} />}
+        <Later>
+          <FurtherFields control={control} />
+          {!isNew && <DeletePlant plant={plant} onDelete={remove} />}
+        </Later>
       </Page>
       {guard.isAsking && (
         <Overlay onClose={guard.stay}>

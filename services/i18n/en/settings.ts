@@ -22,4 +22,31 @@ export const settings = {
     form: 'Your garden',
     intro: 'You can skip the frost date, and change all of this later in Settings.',
   },
+  purchase: {
+    locked: {
+      title: 'Hortelo is locked',
+      detail: 'One purchase lets you create beds, for good. Your saved beds always stay open.',
+    },
+    owned: { title: 'Hortelo is unlocked', detail: 'No subscription, no ads, no account.' },
+    buy: 'Buy',
+    restore: 'Restore',
+    waiting: 'Waiting for the store',
+    unlocked: 'Thank you. You can create beds now.',
+    refused: 'The store confirmed no purchase. Nothing has changed.',
+    failed: 'The store could not be reached. Nothing has changed.',
+    slow: 'The store has not answered yet. Nothing has changed.',
+  },
+  about: {
+    title: 'About',
+    version: 'Version {{version}}',
+    privacy: {
+      title: 'Your garden stays with you',
+      text: 'Hortelo has no account and no ads, and sends nothing anywhere. Your phone’s own backup includes your garden.',
+    },
+    guidance: 'Guidance, not rules',
+    credits: {
+      title: 'Plant data',
+      text: 'Facts from Wikipedia contributors (CC BY-SA 3.0), Plants For A Future, Gardenate, Harvest Helper, Potaléger, Johnny’s Selected Seeds, Écoumène, Permaculture News, Joke De Winter and other published garden guides. Names, explanations, translations and some values were written by a language model.',
+    },
+  },
 } as const;
