@@ -14,6 +14,6 @@ export const beds: Translation['beds'] = {
   unsaved: 'Nicht gespeichert',
   deleteEmpty: 'In diesem Beet ist nichts gepflanzt. Das Löschen lässt sich nicht rückgängig machen.',
   deletePlanted:
-    '{{plantings}}, {{harvests}} und der Verlauf des Beets werden mit gelöscht. Das lässt sich nicht rückgängig machen.',
+    '{{plantings}}, {{harvests}} und der Verlauf des Beets werden mitgelöscht. Das lässt sich nicht rückgängig machen.',
   toSow: '{{number}} zu säen',
 };

@@ -2,7 +2,7 @@ import type { Translation } from '../translation';
 
 export const calendar: Translation['calendar'] = {
   today: 'Heute ideal',
-  year: 'Jahreslauf',
+  year: 'Gartenjahr',
   source: { beds: 'In deinen Beeten', favourites: 'Deine Favoriten', catalogue: 'Aus dem Katalog' },
   noFrost: {
     title: 'Dein Gartenjahr',
@@ -10,11 +10,11 @@ export const calendar: Translation['calendar'] = {
   },
   restDay: {
     title: 'Heute ist nichts zu tun',
-    message: 'Gerade ist keine Zeit zum Säen, Pflanzen oder Ernten.',
+    message: 'Gerade gibt es nichts zu säen, auszupflanzen oder zu ernten.',
     action: 'Ganzes Jahr ansehen',
   },
   noPlants: {
     title: 'Noch keine Pflanzen',
-    message: 'Pflanzen in deinen Beeten und deine Favoriten bekommen hier ihren Jahreslauf.',
+    message: 'Hier siehst du das Gartenjahr deiner Favoriten und der Pflanzen in deinen Beeten.',
   },
 };

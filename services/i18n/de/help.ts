@@ -15,11 +15,11 @@ export const help: Translation['help'] = {
     },
     several: {
       how: 'Mehrere auswählen',
-      what: 'Wähle Pflanzungen per Tipp oder Rahmen und bewege sie gemeinsam.',
+      what: 'Wähle Pflanzungen durch Tippen oder mit einem Rahmen und verschiebe oder drehe sie gemeinsam.',
     },
     duplicate: {
       how: 'Mehrmals duplizieren',
-      what: 'Legt eine Reihe. Verschiebst du eine Kopie, folgt die nächste im selben Abstand.',
+      what: 'Legt eine Reihe an. Verschiebst du eine Kopie, folgt die nächste im selben Abstand.',
     },
   },
   key: {

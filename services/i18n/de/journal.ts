@@ -12,14 +12,14 @@ export const journal: Translation['journal'] = {
   },
   noMatch: {
     title: 'Hier gibt es keine Einträge',
-    message: 'Für diese Auswahl von Beet und Jahr ist nichts verzeichnet.',
+    message: 'Für dieses Beet und dieses Jahr ist nichts eingetragen.',
     action: 'Alles zeigen',
   },
   planting: 'Pflanzung',
   showOnPlan: 'Im Plan zeigen',
-  deletePlain: 'Sie verschwindet aus dem Plan, dem Tagebuch und dem Verlauf des Beets.',
+  deletePlain: 'Die Pflanzung verschwindet aus dem Plan, dem Tagebuch und dem Verlauf des Beets.',
   deleteHarvested_one:
-    '{{count, number}} Ernte wird mit gelöscht. Um sie zu behalten, beende die Pflanzung stattdessen.',
+    '{{count, number}} Ernte wird mitgelöscht. Um sie zu behalten, beende die Pflanzung stattdessen.',
   deleteHarvested_other:
-    '{{count, number}} Ernten werden mit gelöscht. Um sie zu behalten, beende die Pflanzung stattdessen.',
+    '{{count, number}} Ernten werden mitgelöscht. Um sie zu behalten, beende die Pflanzung stattdessen.',
 };

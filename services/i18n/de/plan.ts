@@ -25,12 +25,12 @@ export const plan: Translation['plan'] = {
     count_other: '{{count, number}} Pflanzungen passen nicht.',
   },
   notice: {
-    noRoom: 'Dafür ist kein Platz frei, deshalb ist es schraffiert.',
+    noRoom: 'Dafür ist kein Platz frei, daher die Schraffur.',
     noPlaceFits: 'In diesem Beet gibt es dafür keinen passenden Platz.',
     outsideBed: 'Tippe zum Pflanzen ins Beet.',
     tooManyCopies: 'Ein Schritt kann höchstens {{copies, number}} Kopien hinzufügen.',
     tooManyPlantings: 'Ein Beet fasst höchstens {{plantings, number}} Pflanzungen zugleich.',
-    copied: 'Kopiert. Über die Planoptionen fügst du es in jedes Beet ein.',
+    copied: 'Kopiert. Einfügen kannst du in jedem Beet über die Planoptionen.',
   },
   place: {
     plant: '{{name}} setzen',
@@ -119,17 +119,17 @@ export const plan: Translation['plan'] = {
   plantingDate: 'Pflanzdatum',
   plantingToday: 'Heute pflanzen',
   history: {
-    title: 'Stand vom',
+    title: 'Beetverlauf',
     readOnly: 'Nur zum Ansehen',
     leave: 'Zurück zum Bearbeiten',
     previous: 'Vorige Änderung',
     next: 'Nächste Änderung',
   },
   relocation: {
-    title: 'Im Garten umgesetzt?',
+    title: 'Im Garten umgepflanzt?',
     message:
-      '{{name}}: seit über zwei Wochen im Beet. Hast du wirklich umgesetzt, merkt sich der Verlauf den alten Platz.',
-    moved: 'Im Garten umgesetzt',
+      '{{name}}: seit über zwei Wochen im Beet. Hast du wirklich umgepflanzt, merkt sich der Verlauf den alten Platz.',
+    moved: 'Im Garten umgepflanzt',
     corrected: 'Nur Plan korrigiert',
   },
 };

@@ -35,7 +35,7 @@ export const plants: Translation['plants'] = {
     'Nachbarschaften und Termine beruhen auf Gartenerfahrung. Sie sind Anhaltspunkte, keine bewiesenen Regeln.',
   task: { sowIndoor: 'Vorziehen', sowDirect: 'Direkt säen', transplant: 'Auspflanzen', harvest: 'Ernten' },
   section: {
-    good: 'Passt in dieses Beet',
+    good: 'Gut für dieses Beet',
     inSeason: 'Heute ideal',
     neutral: 'Weitere Pflanzen',
     all: 'Alle Pflanzen',
@@ -92,8 +92,10 @@ export const plants: Translation['plants'] = {
     action: 'Pflanze löschen',
     message: 'Sie verschwindet aus der Pflanzenliste. In vergangenen Saisons bleibt sie sichtbar.',
     inUse: '„{{name}}“ wird noch verwendet',
-    finishFirst_one: '{{count, number}} Pflanzung muss erst enden. Ist sie nur geplant, wird sie entfernt.',
-    finishFirst_other: '{{count, number}} Pflanzungen müssen erst enden. Nur geplante werden entfernt.',
+    finishFirst_one:
+      '{{count, number}} Pflanzung muss erst beendet werden. Ist sie nur geplant, wird sie entfernt.',
+    finishFirst_other:
+      '{{count, number}} Pflanzungen müssen erst beendet werden. Was nur geplant ist, wird entfernt.',
     finish: 'Pflanzungen beenden',
   },
 };

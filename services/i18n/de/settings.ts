@@ -14,7 +14,7 @@ export const settings: Translation['settings'] = {
     day: 'Tag',
     hint: 'Von diesem Tag an werden die Aussaattermine berechnet. Kein Frost bei dir? Nimm den Tag, an dem empfindliche Pflanzen meist ins Freie kommen.',
     missing: 'Gib deinen letzten Frost an, um zu sehen, wann du säen, pflanzen und ernten kannst.',
-    set: 'Frost angeben',
+    set: 'Frostdatum angeben',
   },
   welcome: {
     title: 'Willkommen bei Hortelo',

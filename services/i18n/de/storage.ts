@@ -4,7 +4,7 @@ export const storage: Translation['storage'] = {
   writeFailed: 'Speichern fehlgeschlagen. Deine Änderungen bleiben erhalten, solange die App offen ist.',
   notSaved: 'Noch nicht gespeichert. Vielleicht ist der Gerätespeicher voll.',
   restored: 'Beschädigte oder fehlende Daten wurden aus der Sicherungskopie wiederhergestellt: {{names}}.',
-  lost: 'Für beschädigte Daten gab es keine heile Kopie. Sie wurden beiseitegelegt und beginnen neu: {{names}}.',
+  lost: 'Für beschädigte Daten gab es keine intakte Kopie. Sie wurden beiseitegelegt, und diese Bereiche beginnen neu: {{names}}.',
   collection: {
     settings: 'Einstellungen',
     beds: 'Beete',

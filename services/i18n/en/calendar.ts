@@ -5,7 +5,7 @@ export const calendar = {
   noFrost: { title: 'Your garden year', message: 'Every date here counts from the last frost of spring.' },
   restDay: {
     title: 'Nothing to do today',
-    message: 'No window for sowing, planting out or harvesting is open.',
+    message: 'Nothing is due for sowing, planting out or harvesting.',
     action: 'See the whole year',
   },
   noPlants: {

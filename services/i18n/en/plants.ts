@@ -26,7 +26,7 @@ export const plants = {
   spacing: 'Spacing',
   height: 'Height',
   family: 'Family',
-  placement: 'Placed',
+  placement: 'Placement',
   thisYear: 'This year',
   now: 'now',
   guidance: 'Neighbours and dates come from gardeners’ experience. They are guidance, not proven rules.',
@@ -82,7 +82,7 @@ export const plants = {
     remove: 'Remove photo',
     openSettings: 'Open settings',
     denied:
-      'Hortelo may not see your photos, so the plant is saved without one. You can allow it in the system settings.',
+      'Hortelo has no access to your photos, so the plant is saved without one. You can allow it in the system settings.',
     failed: 'That photo could not be used. Choose another, or go on without one.',
   },
   remove: {

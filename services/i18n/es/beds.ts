@@ -12,7 +12,7 @@ export const beds: Translation['beds'] = {
   menu: 'Opciones de {{name}}',
   rename: 'Cambiar nombre',
   unsaved: 'Cambios sin guardar',
-  deleteEmpty: 'En este bancal no hay nada plantado. No se puede deshacer.',
+  deleteEmpty: 'En este bancal no hay nada plantado. Si lo eliminas, no podrás recuperarlo.',
   deletePlanted:
     'También se eliminarán {{plantings}}, {{harvests}} y el historial del bancal. No se puede deshacer.',
   toSow: '{{number}} por sembrar',

@@ -15,6 +15,6 @@ export const calendar: Translation['calendar'] = {
   },
   noPlants: {
     title: 'Aún no hay plantas',
-    message: 'Aquí verás el año de las plantas de tus bancales y de tus favoritas.',
+    message: 'Aquí verás el año de las plantas de tus bancales y de tus favoritos.',
   },
 };

@@ -12,7 +12,7 @@ export const help: Translation['help'] = {
     },
     several: {
       how: 'Seleccionar varios',
-      what: 'Añade cultivos con un toque o un recuadro y muévelos juntos.',
+      what: 'Añade cultivos con un toque o un recuadro y muévelos o gíralos juntos.',
     },
     duplicate: {
       how: 'Duplicar varias veces',

@@ -47,7 +47,7 @@ export const plan: Translation['plan'] = {
     clear: 'Quitar la selección',
     none: 'Nada seleccionado',
   },
-  snapping: { title: 'Ajuste magnético', detail: 'A paredes, vecinos y huecos iguales' },
+  snapping: { title: 'Ajuste magnético', detail: 'A paredes, plantas vecinas y separaciones iguales' },
   list: {
     title: 'Lista de cultivos',
     emptyTitle: 'Aún no hay nada plantado',
@@ -88,11 +88,11 @@ export const plan: Translation['plan'] = {
     right: 'A la derecha',
     up: 'Hacia arriba',
     down: 'Hacia abajo',
-    gap: 'Hueco',
+    gap: 'Separación',
     count: 'Número de copias',
     asManyAsFit: 'las que quepan',
     upTo: 'hasta {{number}}',
-    hint: 'El hueco es tierra libre que se suma al marco de plantación.',
+    hint: 'La separación es tierra libre que se suma al marco de plantación.',
     preview: 'Vista previa',
     noRoom: 'No cabe ninguna copia',
     copies_one: '{{count, number}} copia',
@@ -100,7 +100,7 @@ export const plan: Translation['plan'] = {
   },
   plantDetails: 'Ficha de la planta',
   advice: {
-    neighbours: 'Vecinas',
+    neighbours: 'Asociaciones',
     good: '{{a}} con {{b}}: buena asociación',
     bad: '{{a}} con {{b}}: mala asociación',
     cropRotation: 'Rotación',
@@ -128,7 +128,7 @@ export const plan: Translation['plan'] = {
   relocation: {
     title: '¿Lo has movido en el huerto?',
     message:
-      '{{name}}: más de dos semanas en la tierra. Si de verdad cambió de sitio, el historial recuerda el anterior.',
+      '{{name}}: más de dos semanas en la tierra. Si de verdad cambió de sitio, el historial conserva su posición anterior.',
     moved: 'Movido en el huerto',
     corrected: 'Solo corrijo el plano',
   },

@@ -19,7 +19,7 @@ export const plants: Translation['plants'] = {
     medium: 'Exigencia media',
     high: 'Muy exigente',
     single: 'Una a una',
-    area: 'Por zonas',
+    area: 'En una zona',
   },
   about: 'Ficha de {{name}}',
   addOwn: 'Añadir una planta propia',
@@ -35,7 +35,7 @@ export const plants: Translation['plants'] = {
     'Las asociaciones y las fechas proceden de la experiencia hortícola. Son orientativas, no reglas demostradas.',
   task: {
     sowIndoor: 'Sembrar en semillero',
-    sowDirect: 'Siembra directa',
+    sowDirect: 'Sembrar en el bancal',
     transplant: 'Trasplantar',
     harvest: 'Cosechar',
   },

@@ -14,7 +14,7 @@ export const settings: Translation['settings'] = {
     day: 'Día',
     hint: 'Las fechas de siembra se calculan desde este día. ¿No hiela donde vives? Indica el día en que sueles sacar las plantas delicadas.',
     missing: 'Indica tu última helada para saber cuándo sembrar, trasplantar y cosechar.',
-    set: 'Indicar helada',
+    set: 'Indicar fecha',
   },
   welcome: {
     title: 'Te damos la bienvenida',

@@ -17,8 +17,8 @@ export const shape: Translation['shape'] = {
     edit: 'Toca una medida o arrastra una esquina.',
     sketch: 'Toca una a una las esquinas de tu bancal.',
     close: 'Toca la siguiente esquina, o la primera para terminar.',
-    squareSide: 'El lado discontinuo también cambia para mantener los ángulos rectos.',
-    freeSide: 'Se mueve su esquina final, así que el lado discontinuo también cambia.',
+    squareSide: 'El lado de línea discontinua también cambia para mantener los ángulos rectos.',
+    freeSide: 'Se mueve su esquina final, así que el lado de línea discontinua también cambia.',
   },
   problem: {
     tooFewCorners: 'Un bancal necesita al menos tres esquinas.',

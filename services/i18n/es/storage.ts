@@ -3,7 +3,7 @@ import type { Translation } from '../translation';
 export const storage: Translation['storage'] = {
   writeFailed: 'No se ha podido guardar. Tus cambios se conservan mientras la app siga abierta.',
   notSaved: 'Aún sin guardar. Puede que no quede espacio en el dispositivo.',
-  restored: 'Se han recuperado datos dañados o perdidos de la copia de reserva: {{names}}.',
+  restored: 'Se ha usado la copia de reserva para recuperar datos dañados o perdidos: {{names}}.',
   lost: 'Había datos dañados sin copia válida; se han apartado y empiezan de cero: {{names}}.',
   collection: {
     settings: 'ajustes',

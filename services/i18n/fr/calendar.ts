@@ -15,6 +15,6 @@ export const calendar: Translation['calendar'] = {
   },
   noPlants: {
     title: 'Pas encore de plante',
-    message: 'Les plantes de vos bacs et vos favorites ont ici leur calendrier.',
+    message: 'Les plantes de vos bacs et vos favoris ont ici leur calendrier.',
   },
 };

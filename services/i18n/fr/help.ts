@@ -11,11 +11,11 @@ export const help: Translation['help'] = {
     },
     handles: {
       how: 'Poignées',
-      what: 'La bleue tourne par pas de 15°. Les blanches redimensionnent une zone.',
+      what: 'La bleue fait tourner par pas de 15°. Les blanches redimensionnent une zone.',
     },
     several: {
       how: 'Sélection multiple',
-      what: 'Ajoutez des cultures d’un toucher ou d’un cadre, puis déplacez-les ensemble.',
+      what: 'Touchez des cultures ou tracez un cadre, puis déplacez-les ou tournez-les ensemble.',
     },
     duplicate: {
       how: 'Dupliquer plusieurs fois',

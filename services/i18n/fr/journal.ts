@@ -17,7 +17,7 @@ export const journal: Translation['journal'] = {
   },
   planting: 'Culture',
   showOnPlan: 'Voir sur le plan',
-  deletePlain: 'Elle disparaît du plan, du journal et de l’historique du bac.',
+  deletePlain: 'La culture disparaît du plan, du journal et de l’historique du bac.',
   deleteHarvested_one:
     '{{count, number}} récolte sera aussi supprimée. Pour la garder, terminez plutôt la culture.',
   deleteHarvested_other:

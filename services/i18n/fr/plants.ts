@@ -5,7 +5,7 @@ export const plants: Translation['plants'] = {
   search: 'Chercher une plante',
   noMatch: 'Aucune plante ne correspond.',
   clearSearch: 'Voir toutes les plantes',
-  filter: { category: 'Catégorie', sun: 'Soleil', nutrientDemand: 'Besoins' },
+  filter: { category: 'Catégorie', sun: 'Exposition', nutrientDemand: 'Besoins' },
   trait: {
     any: 'Tout',
     vegetable: 'Légume',
@@ -22,7 +22,7 @@ export const plants: Translation['plants'] = {
     area: 'Par zone',
   },
   about: 'Fiche : {{name}}',
-  addOwn: 'Ajouter votre plante',
+  addOwn: 'Créer une plante',
   favourite: 'Ajouter aux favoris',
   unfavourite: 'Retirer des favoris',
   spacing: 'Espacement',
@@ -34,13 +34,13 @@ export const plants: Translation['plants'] = {
   guidance:
     'Les associations et les dates viennent de l’expérience des jardiniers. Ce sont des repères, pas des règles prouvées.',
   task: {
-    sowIndoor: 'Semer à l’abri',
+    sowIndoor: 'Semer sous abri',
     sowDirect: 'Semer en place',
     transplant: 'Repiquer',
     harvest: 'Récolter',
   },
   section: {
-    good: 'Bienvenues dans ce bac',
+    good: 'Conseillées pour ce bac',
     inSeason: 'Idéal aujourd’hui',
     neutral: 'Autres plantes',
     all: 'Toutes les plantes',
@@ -96,7 +96,7 @@ export const plants: Translation['plants'] = {
   remove: {
     action: 'Supprimer la plante',
     message: 'Elle quitte la liste des plantes. Les saisons passées la conservent.',
-    inUse: '« {{name}} » est encore utilisée',
+    inUse: '« {{name}} » est encore en culture',
     finishFirst_one:
       'Il faut d’abord terminer {{count, number}} culture. Si elle n’est que prévue, elle est retirée.',
     finishFirst_other:

@@ -14,7 +14,7 @@ export const settings: Translation['settings'] = {
     day: 'Jour',
     hint: 'Les dates de semis se calculent à partir de ce jour. Pas de gel chez vous ? Indiquez le jour où l’on sort d’habitude les plantes frileuses.',
     missing: 'Indiquez votre dernière gelée pour savoir quand semer, repiquer et récolter.',
-    set: 'Indiquer la gelée',
+    set: 'Indiquer la date',
   },
   welcome: {
     title: 'Bienvenue dans Hortelo',
@@ -22,7 +22,7 @@ export const settings: Translation['settings'] = {
     setUp: 'Configurer',
     skip: 'Passer',
     form: 'Votre potager',
-    intro: 'Vous pouvez passer la date de gelée et tout modifier plus tard dans les réglages.',
+    intro: 'La date de gelée est facultative, et vous pourrez tout modifier plus tard dans les réglages.',
   },
   purchase: {
     locked: {
