@@ -17,7 +17,8 @@ export function useGestureLifecycle(canvas: Canvas<unknown>): void {
     }
     const unsubscribe = canvas.store.subscribe(({ gesture }, before) => {
       if (!isTicking) tickFrom();
-      if (gesture.name === 'pressed' && before.gesture.name === 'idle') Keyboard.dismiss();
+      // Not sooner: the keyboard's leaving resizes the canvas, which would interrupt the gesture.
+      if (gesture.name === 'idle' && before.gesture.name !== 'idle') Keyboard.dismiss();
     });
     const appState = AppState.addEventListener('change', canvas.interrupt);
 

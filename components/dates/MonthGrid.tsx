@@ -7,6 +7,7 @@ import { BAR_TEXT_SCALE, MaxTextScale, Text } from '@/components/ui/Text';
 import { RADIUS, themedStyles, TOUCH_TARGET } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
 import { useFormat } from '@/contexts/format';
+import { useRuntime } from '@/contexts/runtime';
 import { addMonths, monthOf, monthPage, yearOf, type Day } from '@/services/measures/day';
 
 /** A hair under a seventh, so that rounding never wraps a week early. */
@@ -20,20 +21,27 @@ interface Props {
 
 export function MonthGrid({ value, today, onChange }: Props) {
   const format = useFormat();
+  const { messages } = useRuntime();
   const styles = useStyles();
   const [shown, setShown] = useState(value);
   const page = monthPage(shown, format.firstWeekday);
 
+  const monthText = (day: Day, width: 'short' | 'long') =>
+    `${format.month(monthOf(day), width)} ${yearOf(day)}`;
+  function turnTo(day: Day) {
+    setShown(day);
+    messages.announce(monthText(day, 'long'));
+  }
   const turn = (months: number, icon: IconName, label: string) => (
-    <IconButton icon={icon} label={label} onPress={() => setShown(addMonths(shown, months))} />
+    <IconButton icon={icon} label={label} onPress={() => turnTo(addMonths(shown, months))} />
   );
   return (
     <MaxTextScale value={BAR_TEXT_SCALE}>
       <View style={styles.grid}>
         {turn(-12, 'chevron-double-left', format.t('dates.previousYear'))}
         {turn(-1, 'chevron-left', format.t('dates.previousMonth'))}
-        <Text variant="strong" aria-live="polite" style={styles.month}>
-          {`${format.month(monthOf(shown), 'short')} ${yearOf(shown)}`}
+        <Text variant="strong" style={styles.month}>
+          {monthText(shown, 'short')}
         </Text>
         {turn(1, 'chevron-right', format.t('dates.nextMonth'))}
         {turn(12, 'chevron-double-right', format.t('dates.nextYear'))}

@@ -1,8 +1,9 @@
 import { memo } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { UndoButtons } from '@/components/canvas/UndoButtons';
 import { Choice } from '@/components/ui/Choice';
+import { Strip } from '@/components/ui/Strip';
 import { BAR_TEXT_SCALE, MaxTextScale } from '@/components/ui/Text';
 import { GUTTER } from '@/components/ui/theme';
 import { useFormat } from '@/contexts/format';
@@ -17,12 +18,7 @@ export const TemplateChoice = memo(function TemplateChoice() {
   const shapeType = useShape(({ outline }) => outline.shapeType);
   return (
     <MaxTextScale value={BAR_TEXT_SCALE}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.strip}
-        contentContainerStyle={styles.inset}
-      >
+      <Strip style={styles.inset}>
         <Choice
           hidesLabel
           label={t('shape.label')}
@@ -31,7 +27,7 @@ export const TemplateChoice = memo(function TemplateChoice() {
           textOf={(type) => t(`shape.type.${type}`)}
           onChange={(type) => run(chooseShape(type, units))}
         />
-      </ScrollView>
+      </Strip>
     </MaxTextScale>
   );
 });
@@ -48,6 +44,5 @@ export const ShapeTools = memo(function ShapeTools() {
 });
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0 },
   inset: { paddingHorizontal: GUTTER },
 });

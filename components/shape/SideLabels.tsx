@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Pill, placedAt, useCanvasFontPx } from '@/components/canvas/Pill';
 import { TOUCH_TARGET, useColors } from '@/components/ui/theme';
@@ -36,15 +36,21 @@ export function SideLabels() {
       <Touchable
         key={index}
         label={t('shape.side', { number: index + 1, length: text })}
-        style={place}
+        style={[place, styles.solid]}
         onPress={() => editor.run(selectSide(index))}
       >
         {pill}
       </Touchable>
     ) : (
-      <View key={index} style={[place, { pointerEvents: 'none' }]}>
+      <View key={index} style={[place, styles.passive]}>
         {pill}
       </View>
     );
   });
 }
+
+const styles = StyleSheet.create({
+  // On Android, a touch goes through a view without a background, to the canvas's gesture under it.
+  solid: { backgroundColor: 'rgba(128,128,128,0.004)' },
+  passive: { pointerEvents: 'none' },
+});

@@ -1,5 +1,7 @@
-import { useState, type Ref } from 'react';
+import { useImperativeHandle, useRef, useState, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+
+import { useAutoFocus } from '@/hooks/useAutoFocus';
 
 import { Icon, type IconName } from './Icon';
 import { Text, useFont } from './Text';
@@ -14,7 +16,10 @@ export interface InputProps extends TextInputProps {
 }
 
 /** The box that is typed in. `Field` puts a visible label and an error around it. */
-export function Input({ label, icon, unit, isInvalid, onBlur, ...rest }: InputProps) {
+export function Input({ label, icon, unit, isInvalid, onBlur, autoFocus, ref, ...rest }: InputProps) {
+  const input = useRef<TextInput>(null);
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => input.current);
+  useAutoFocus(input, autoFocus);
   const [isFocused, setFocused] = useState(false);
   const styles = useStyles();
   const colors = useColors();
@@ -25,6 +30,7 @@ export function Input({ label, icon, unit, isInvalid, onBlur, ...rest }: InputPr
     >
       {icon && <Icon name={icon} size={22} color="muted" />}
       <TextInput
+        ref={input}
         aria-label={label}
         aria-invalid={isInvalid}
         autoComplete="off"

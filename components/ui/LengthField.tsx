@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useFormat } from '@/contexts/format';
 import type { LengthText } from '@/services/forms/length';
@@ -9,6 +9,7 @@ import { FRACTIONS } from '@/services/measures/imperial';
 import { Choice } from './Choice';
 import { Field, type Bound } from './Field';
 import { Input } from './Input';
+import { Strip } from './Strip';
 import { layout } from './theme';
 
 const EIGHTHS = FRACTIONS.map((_, eighths) => eighths);
@@ -57,7 +58,7 @@ export function LengthField<Values extends FieldValues>({
         {action}
       </View>
       {units === 'imperial' && (
-        <ScrollView horizontal keyboardShouldPersistTaps="always" showsHorizontalScrollIndicator={false}>
+        <Strip>
           <Choice
             hidesLabel
             label={`${label}, ${t('common.unit.fraction')}`}
@@ -66,7 +67,7 @@ export function LengthField<Values extends FieldValues>({
             textOf={(eighths) => FRACTIONS[eighths] || '0'}
             onChange={(eighths) => field.onChange({ ...text, eighths })}
           />
-        </ScrollView>
+        </Strip>
       )}
     </Field>
   );

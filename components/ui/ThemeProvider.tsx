@@ -1,7 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, type PropsWithChildren } from 'react';
-import { useColorScheme } from 'react-native';
+import { Appearance, Platform, useColorScheme } from 'react-native';
 import { configureFonts, DefaultTheme, PaperProvider, type MD3Theme } from 'react-native-paper';
 
 import { useGarden } from '@/hooks/useGarden';
@@ -38,6 +38,10 @@ export function ThemeProvider({ children }: PropsWithChildren) {
   const isDark = (choice === 'system' ? system : choice) === 'dark';
   const colors = isDark ? DARK : LIGHT;
 
+  useEffect(() => {
+    // So that the keyboard and the system's bars follow the choice too.
+    if (Platform.OS !== 'web') Appearance.setColorScheme(choice === 'system' ? 'unspecified' : choice);
+  }, [choice]);
   useEffect(() => void setBackgroundColorAsync(colors.background), [colors]);
 
   return (

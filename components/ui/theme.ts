@@ -73,7 +73,7 @@ export const GUTTER = 16;
 export const RADIUS = { field: 12, card: 20, panel: 24, pill: 999 };
 
 /** Forms and prose stay this narrow in a wide window. */
-export const READABLE_WIDTH = 640;
+const READABLE_WIDTH = 640;
 
 export const ColorsContext = createContext(LIGHT);
 

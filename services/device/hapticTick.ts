@@ -1,3 +1,7 @@
-import { selectionAsync } from 'expo-haptics';
+import { AndroidHaptics, performAndroidHapticsAsync, selectionAsync } from 'expo-haptics';
+import { Platform } from 'react-native';
 
-export const hapticTick = (): void => void selectionAsync();
+/** On Android, `selectionAsync` is a long buzz that ignores the system's setting for touch feedback. */
+export function hapticTick(): void {
+  void (Platform.OS === 'android' ? performAndroidHapticsAsync(AndroidHaptics.Clock_Tick) : selectionAsync());
+}

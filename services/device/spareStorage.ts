@@ -11,9 +11,11 @@ export const spareStorage: KeyValueStorage = {
     return file.exists ? file.text() : null;
   },
   async setItem(key, value) {
-    const file = fileOf(key);
+    // The old copy stays until the new one is whole.
+    const file = fileOf(`${key}.next`);
     file.create({ intermediates: true, overwrite: true });
     file.write(value);
+    await file.move(fileOf(key), { overwrite: true });
   },
   removeItem: async (key) => fileOf(key).delete(),
 };

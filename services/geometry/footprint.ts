@@ -127,7 +127,7 @@ export function gapBetween(a: Footprint, b: Footprint): number {
 }
 
 /** Whether a wall runs through a footprint, rather than along it or past it. */
-export function isCutBy(footprint: Footprint, wall: Segment): boolean {
+function isCutBy(footprint: Footprint, wall: Segment): boolean {
   const { box } = footprint;
   const { from, to } = wall;
   const isFarOff =

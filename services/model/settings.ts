@@ -11,7 +11,7 @@ export type Hemisphere = (typeof HEMISPHERES)[number];
 
 export const THEMES = ['system', 'light', 'dark'] as const;
 
-export const monthDaySchema = z.object({ month: z.int().min(1).max(12), day: z.int().min(1).max(31) });
+const monthDaySchema = z.object({ month: z.int().min(1).max(12), day: z.int().min(1).max(31) });
 export type MonthDay = z.infer<typeof monthDaySchema>;
 
 export const settingsSchema = z.object({

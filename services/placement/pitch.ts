@@ -12,7 +12,7 @@ export function groupExtent(group: readonly Planting[], axis: Point): Extent {
   return [Math.min(...extents.map(([min]) => min)), Math.max(...extents.map(([, max]) => max))];
 }
 
-export function breadthAlong(group: readonly Planting[], axis: Point): number {
+function breadthAlong(group: readonly Planting[], axis: Point): number {
   const [min, max] = groupExtent(group, axis);
   return max - min;
 }

@@ -6,7 +6,7 @@ import type { Planting, Spacing } from '../model/planting';
 const ROUNDING_ALLOWANCE = 1e-6;
 
 /** Neither side of an area may be shorter than the in-row spacing. */
-export const holdsOnePlant = ({ width, depth }: Size, { inRow }: Spacing): boolean =>
+const holdsOnePlant = ({ width, depth }: Size, { inRow }: Spacing): boolean =>
   Math.min(width, depth) >= inRow - TOLERANCE_CM;
 
 export function countInArea(size: Size, spacing: Spacing): number {

@@ -22,7 +22,7 @@ export interface Ground {
   within(box: Box): Occupant[];
 }
 
-export function toOccupant(planting: Planting): Occupant {
+function toOccupant(planting: Planting): Occupant {
   const footprint = footprintOf(planting);
   const { minX, minY, maxX, maxY } = footprint.box;
   return { minX, minY, maxX, maxY, planting, footprint };

@@ -132,7 +132,7 @@ test.describe(() => {
     await press(
       'Colocar Lechuga',
       'Colocar en un hueco libre',
-      'Ver a fecha de',
+      'Ver historial',
       'Cambio anterior',
       'Cambio anterior',
     );

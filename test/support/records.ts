@@ -75,7 +75,7 @@ export const aCustomPlant = (fields = {}) => ({
   ...fields,
 });
 
-export const SETTINGS = {
+const SETTINGS = {
   language: 'en',
   units: 'metric',
   hemisphere: 'N',

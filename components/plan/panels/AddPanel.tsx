@@ -1,8 +1,9 @@
 import { memo, useMemo } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PlantPicture } from '@/components/plants/PlantPicture';
 import { Button } from '@/components/ui/Button';
+import { Strip } from '@/components/ui/Strip';
 import { Text } from '@/components/ui/Text';
 import { RADIUS } from '@/components/ui/theme';
 import { Touchable } from '@/components/ui/Touchable';
@@ -44,11 +45,11 @@ export function AddPanel() {
   const plants = useMemo(() => shortlist(catalogue, bedPlants, calendar), [catalogue, bedPlants, calendar]);
   return (
     <View style={styles.panel}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+      <Strip>
         {plants.map((plant) => (
           <Shortcut key={plant.id} plant={plant} />
         ))}
-      </ScrollView>
+      </Strip>
       <Button icon="plus" label={t('plan.add')} onPress={() => run(openSheet({ name: 'picker' }))} />
     </View>
   );

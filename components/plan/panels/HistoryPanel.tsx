@@ -45,7 +45,9 @@ function Scrubber({ asOf }: { readonly asOf: Day }) {
         {...stepTo(changes.filter((each) => each < asOf).at(-1))}
       />
       <Slider
-        aria-label={t('plan.history.title')}
+        // The native slider reads only the older names of these props.
+        accessibilityLabel={t('plan.history.title')}
+        accessibilityValue={{ text: day(asOf) }}
         aria-valuenow={daysBetween(first, asOf)}
         aria-valuetext={day(asOf)}
         style={styles.slider}

@@ -1,9 +1,10 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Choice } from '@/components/ui/Choice';
 import type { IconName } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
+import { Strip } from '@/components/ui/Strip';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/contexts/format';
 import { usePlanEditor } from '@/contexts/planEditor';
@@ -57,7 +58,7 @@ export function RepeatPanel({ options }: { readonly options: RepeatOptions }) {
           })}
         </View>
       )}
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.patterns}>
+      <Strip style={styles.patterns}>
         <Choice
           hidesLabel
           label={t('plan.repeat.pattern')}
@@ -66,7 +67,7 @@ export function RepeatPanel({ options }: { readonly options: RepeatOptions }) {
           textOf={(pattern) => t(`plan.repeat.${pattern}`)}
           onChange={(pattern) => run(adjustRepeat({ pattern }))}
         />
-      </ScrollView>
+      </Strip>
       <PanelHeading
         title={copies.length ? t('plan.repeat.copies', { count: copies.length }) : t('plan.repeat.noRoom')}
         detail={settings}

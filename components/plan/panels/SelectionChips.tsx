@@ -1,8 +1,9 @@
 import { memo } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Badge } from '@/components/canvas/Badge';
 import { Chip } from '@/components/ui/Chip';
+import { Strip } from '@/components/ui/Strip';
 import { useFormat } from '@/contexts/format';
 import { usePlanEditor } from '@/contexts/planEditor';
 import { useHarvestSelection } from '@/hooks/useHarvestSelection';
@@ -62,12 +63,12 @@ function SavedChips() {
 
 export const SelectionChips = memo(function SelectionChips() {
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.chips}>
+    <Strip style={styles.chips}>
       <SavedChips />
       <WarningChip />
       <NeighbourChip kind="bad" />
       <NeighbourChip kind="good" />
-    </ScrollView>
+    </Strip>
   );
 });
 

@@ -119,7 +119,7 @@ export const plan: Translation['plan'] = {
   plantingDate: 'Fecha de plantación',
   plantingToday: 'Plantar hoy',
   history: {
-    title: 'Ver a fecha de',
+    title: 'Ver historial',
     readOnly: 'Solo lectura',
     leave: 'Volver a editar',
     previous: 'Cambio anterior',
