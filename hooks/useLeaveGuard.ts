@@ -1,6 +1,8 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useState } from 'react';
+
+import { useBrowserBack } from './useBrowserBack';
 
 /**
  * Holds the gardener on a screen with unsaved changes until they decide. `onLeft` runs when they really leave,
@@ -13,6 +15,11 @@ export function useLeaveGuard(hasChanges: boolean, onLeft?: () => void) {
 
   const isGuarding = hasChanges && !allowed;
   usePreventRemove(isGuarding, ({ data }) => setAsked({ go: () => navigation.dispatch(data.action) }));
+
+  useBrowserBack(
+    isGuarding,
+    useCallback(() => setAsked({ go: navigation.goBack }), [navigation]),
+  );
 
   const onRemove = useEffectEvent(() => !isGuarding && onLeft?.());
   useEffect(() => navigation.addListener('beforeRemove', () => onRemove()), [navigation]);

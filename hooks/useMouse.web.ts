@@ -19,6 +19,7 @@ export function useMouse(canvas: Canvas<unknown>, view: RefObject<View | null>):
 
     function zoom(event: WheelEvent) {
       event.preventDefault();
+      if (Math.abs(event.deltaX) > Math.abs(event.deltaY)) return canvas.pan(-event.deltaX, 0);
       const { left, top } = element.getBoundingClientRect();
       const rate = event.ctrlKey ? ZOOM_PER_PINCH_PX : ZOOM_PER_WHEEL_PX;
       canvas.zoom(Math.exp(-event.deltaY * rate), { left: event.clientX - left, top: event.clientY - top });

@@ -10,19 +10,21 @@ import type { SideMarks } from '@/services/drawing/outline';
 import { sameOutline, type Outline } from '@/services/model/bed';
 import { changedSides, problemOfEdit, sidesThatFollow } from '@/services/outline/edits';
 import { createShapeEditor, type ShapeEditor } from '@/services/outline/shapeEditor';
-import type { ShapeState } from '@/services/outline/shapeState';
+import { isNextMeasured, type ShapeState } from '@/services/outline/shapeState';
 
 import { useLeaveGuard } from './useLeaveGuard';
 
 /** A shape editor that starts on this name and outline, and lives until the gardener leaves its screen. */
-export function useShapeSession(key: string, name: string, outline: Outline) {
+export function useShapeSession(bedId: string, name: string, outline: Outline) {
   const { shapeEditors, garden } = useRuntime();
   const units = () => garden.store.getState().garden.settings.units;
+  // An editor that was left behind is taken up again only if the bed is still as it was then.
+  const [key] = useState(() => JSON.stringify([bedId, name, outline]));
   const [editor] = useState(() => shapeEditors.open(key, () => createShapeEditor(name, outline, units)));
   const start = editor.store.getInitialState();
   const hasChanges = useStore(
     editor.store,
-    (now) => now.name !== start.name || !sameOutline(now.outline, start.outline),
+    (now) => now.typedCm !== null || now.name !== start.name || !sameOutline(now.outline, start.outline),
   );
   return { editor, guard: useLeaveGuard(hasChanges, () => shapeEditors.close(key)) };
 }
@@ -51,6 +53,9 @@ export function useSideMarks(): SideMarks {
   const live = useLiveOutline(useShapeEditor());
   const outline = useShape((state) => state.outline);
   const side = useShape((state) => state.selectedSide);
+  const keepsNext = useShape(
+    (state) => state.selectedSide !== null && isNextMeasured(state, state.selectedSide),
+  );
   if (live !== outline)
     return {
       edited: changedSides(outline, live),
@@ -58,5 +63,5 @@ export function useSideMarks(): SideMarks {
       isRefused: problemOfEdit(outline, live) !== null,
     };
   if (side === null) return { edited: [], following: [], isRefused: false };
-  return { edited: [side], following: sidesThatFollow(outline, side), isRefused: false };
+  return { edited: [side], following: sidesThatFollow(outline, side, keepsNext), isRefused: false };
 }

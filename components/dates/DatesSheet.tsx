@@ -7,28 +7,27 @@ import { FormSheet } from '@/components/ui/FormSheet';
 import { layout } from '@/components/ui/theme';
 import { useFormat } from '@/contexts/format';
 import { unique } from '@/services/collections';
-import type { Planting } from '@/services/model/planting';
+import type { DatesPurpose } from '@/services/plan/commands/dates';
 import type { Span } from '@/services/rules/span';
 
 import { DateChip } from './DatePicker';
 import { DaySheet } from './DaySheet';
 
 interface Props {
-  /** Finishing asks only for the end. */
-  readonly purpose: 'edit' | 'finish';
-  readonly plantings: readonly Planting[];
+  readonly purpose: DatesPurpose;
+  readonly spans: readonly Span[];
   readonly suggested?: Partial<Span>;
-  problemOf(redated: readonly Planting[]): string | undefined;
+  problemOf(dates: Partial<Span>): string | undefined;
   onApply(dates: Partial<Span>): void;
 }
 
 /** Changes only the dates that are picked, so plantings whose other dates differ keep their own. */
-export function DatesSheet({ purpose, plantings, suggested = {}, problemOf, onApply }: Props) {
+export function DatesSheet({ purpose, spans, suggested = {}, problemOf, onApply }: Props) {
   const { t, day } = useFormat();
   const [dates, setDates] = useState(suggested);
   const [picking, setPicking] = useState<keyof Span | null>(null);
-  const redated = plantings.map((planting) => ({ ...planting, ...dates }));
-  const problem = problemOf(redated);
+  const redated = spans.map((span) => ({ ...span, ...dates }));
+  const problem = problemOf(dates);
   const ends = purpose === 'finish' ? (['finishedOn'] as const) : (['plantedOn', 'finishedOn'] as const);
 
   if (picking) {
@@ -50,7 +49,7 @@ export function DatesSheet({ purpose, plantings, suggested = {}, problemOf, onAp
       onSubmit={() => onApply(dates)}
     >
       {ends.map((end) => {
-        const [value = null, ...others] = unique(redated.map((planting) => planting[end]));
+        const [value = null, ...others] = unique(redated.map((span) => span[end]));
         const text = others.length ? t('dates.mixed') : value ? day(value) : t('dates.noEnd');
         const canClear = purpose === 'edit' && end === 'finishedOn' && (value !== null || others.length > 0);
         return (

@@ -4,6 +4,8 @@ import { useBedPlantings, useCatalogue, useChangeGarden, useGarden } from '@/hoo
 import { clashProblem, datesProblem } from '@/services/forms/dates';
 import { putPlantings } from '@/services/garden/plantings';
 import type { Planting } from '@/services/model/planting';
+import { movesIn } from '@/services/rules/moves';
+import { redate } from '@/services/rules/redate';
 import type { Span } from '@/services/rules/span';
 
 import { DatesSheet } from './DatesSheet';
@@ -23,16 +25,18 @@ export function SavedDatesSheet({ bedId, plantings, suggested }: Props) {
   const bed = useBedPlantings(bedId);
   const harvests = useGarden((garden) => garden.harvests);
 
-  const problemOf = (redated: readonly Planting[]) =>
-    datesProblem(format, redated, bed, harvests) ?? clashProblem(format, redated, bed, catalogue);
+  function problemOf(dates: Partial<Span>) {
+    const redated = redate(plantings, dates, bed);
+    return datesProblem(format, redated, bed, harvests) ?? clashProblem(format, redated, bed, catalogue);
+  }
   function apply(dates: Partial<Span>) {
-    void changeGarden(putPlantings(plantings.map((planting) => ({ ...planting, ...dates }))));
+    void changeGarden(putPlantings(redate(plantings, dates, bed)));
     close();
   }
   return (
     <DatesSheet
       purpose="edit"
-      plantings={plantings}
+      spans={plantings.map(movesIn(bed).lifeOf)}
       suggested={suggested}
       problemOf={problemOf}
       onApply={apply}

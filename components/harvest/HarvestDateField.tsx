@@ -26,11 +26,8 @@ export function HarvestDateField({ planting, value, problem, onChange }: Props) 
   const { t } = useFormat();
   const today = useToday();
   const [isMending, setMending] = useState(false);
-  const { recordsOf, lifeOf } = movesIn(useBedPlantings(planting.bedId));
-  const mending =
-    value < lifeOf(planting).plantedOn
-      ? { plantings: recordsOf(planting).slice(0, 1), suggested: { plantedOn: value } }
-      : { plantings: recordsOf(planting).slice(-1), suggested: { finishedOn: value } };
+  const { lifeOf } = movesIn(useBedPlantings(planting.bedId));
+  const suggested = value < lifeOf(planting).plantedOn ? { plantedOn: value } : { finishedOn: value };
   const mend = { label: t('dates.edit.title'), onPress: () => setMending(true) };
   return (
     <Field label={t('harvest.date')}>
@@ -40,7 +37,7 @@ export function HarvestDateField({ planting, value, problem, onChange }: Props) 
       {problem && <Banner tone="danger" text={problem} action={value <= today ? mend : undefined} />}
       {isMending && (
         <Overlay onClose={() => setMending(false)}>
-          <SavedDatesSheet bedId={planting.bedId} {...mending} />
+          <SavedDatesSheet bedId={planting.bedId} plantings={[planting]} suggested={suggested} />
         </Overlay>
       )}
     </Field>

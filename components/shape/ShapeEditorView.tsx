@@ -15,6 +15,7 @@ import { useLiveOutline, useShape } from '@/hooks/useShape';
 import { nameField } from '@/services/forms/fields';
 import type { Outline } from '@/services/model/bed';
 import { pressKey } from '@/services/outline/keys';
+import { selectSide } from '@/services/outline/shapeState';
 
 import { ShapeCanvas, type Planted } from './ShapeCanvas';
 import { ShapePanel } from './ShapePanel';
@@ -50,7 +51,12 @@ export function ShapeEditorView({ guard, planted, onSave, onTakeToPlan }: Props)
     : undefined;
   const obstacle = isClosed ? (nameError ?? leftOutText) : t('shape.notClosed');
 
-  const finishBy = (finish?: Finish) => name.success && finish && guard.leaveBy(finish(name.data, outline));
+  function finishBy(finish?: Finish) {
+    editor.run(selectSide(null));
+    const settled = editor.store.getState();
+    if (finish && name.success && !settled.problem) guard.leaveBy(finish(name.data, settled.outline));
+    else guard.stay();
+  }
   const panel = (
     <>
       {leftOutText && (
@@ -68,7 +74,7 @@ export function ShapeEditorView({ guard, planted, onSave, onTakeToPlan }: Props)
       <Header title={title} subtitle={measures}>
         <Button label={t('common.save')} disabled={obstacle !== undefined} onPress={() => finishBy(onSave)} />
       </Header>
-      <TemplateChoice />
+      <TemplateChoice keepsCorners={!!planted} />
       <Stage
         canvas={editor.canvas}
         label={t('shape.canvas', { measures })}

@@ -13,7 +13,7 @@ import { useShape } from '@/hooks/useShape';
 import { segmentLength } from '@/services/geometry/segment';
 import { MAX_CORNERS, MAX_SIDE_CM, MIN_SIDE_CM } from '@/services/model/limits';
 import { sideAt } from '@/services/outline/edits';
-import { closeOutline, rename, takeBackCorner } from '@/services/outline/shapeState';
+import { closeOutline, rename, startSketch, takeBackCorner } from '@/services/outline/shapeState';
 
 import { SideForm } from './SideForm';
 
@@ -40,6 +40,7 @@ function NameControls({ error }: { readonly error?: string }) {
   const { t } = useFormat();
   const { run } = useShapeEditor();
   const name = useShape((state) => state.name);
+  const isFree = useShape(({ outline }) => outline.shapeType === 'free');
   return (
     <>
       <Field label={t('beds.name')} error={error}>
@@ -51,9 +52,12 @@ function NameControls({ error }: { readonly error?: string }) {
           onChangeText={(text) => run(rename(text))}
         />
       </Field>
-      <Text variant="caption" color="muted">
-        {t('shape.hint.edit')}
-      </Text>
+      <View style={layout.row}>
+        <Text variant="caption" color="muted" style={layout.fill}>
+          {t('shape.hint.edit')}
+        </Text>
+        {isFree && <Button look="plain" label={t('shape.redraw')} onPress={() => run(startSketch)} />}
+      </View>
     </>
   );
 }

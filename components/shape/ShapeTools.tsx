@@ -12,7 +12,11 @@ import { useShape } from '@/hooks/useShape';
 import { SHAPE_TYPES } from '@/services/model/bed';
 import { chooseShape, redo, undo } from '@/services/outline/shapeState';
 
-export const TemplateChoice = memo(function TemplateChoice() {
+export const TemplateChoice = memo(function TemplateChoice({
+  keepsCorners,
+}: {
+  readonly keepsCorners: boolean;
+}) {
   const { t, units } = useFormat();
   const { run } = useShapeEditor();
   const shapeType = useShape(({ outline }) => outline.shapeType);
@@ -25,7 +29,7 @@ export const TemplateChoice = memo(function TemplateChoice() {
           options={SHAPE_TYPES}
           value={shapeType}
           textOf={(type) => t(`shape.type.${type}`)}
-          onChange={(type) => run(chooseShape(type, units))}
+          onChange={(type) => run(chooseShape(type, units, keepsCorners))}
         />
       </Strip>
     </MaxTextScale>

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Button } from '@/components/ui/Button';
@@ -8,7 +9,7 @@ import { useFormat } from '@/contexts/format';
 import { useShapeEditor } from '@/contexts/shapeEditor';
 import { sideForm } from '@/services/forms/bed';
 import { lengthText } from '@/services/forms/length';
-import { typeSide } from '@/services/outline/shapeState';
+import { noteTyped, typeSide } from '@/services/outline/shapeState';
 
 interface Props {
   readonly index: number;
@@ -20,10 +21,19 @@ export function SideForm({ index, lengthCm, isFree }: Props) {
   const format = useFormat();
   const { t } = format;
   const { run } = useShapeEditor();
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, subscribe } = useForm({
     resolver: zodResolver(sideForm(format, lengthCm)),
     defaultValues: { length: lengthText(format, lengthCm) },
   });
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) =>
+          run(noteTyped(sideForm(format, lengthCm).safeParse(values).data?.length ?? NaN)),
+      }),
+    [subscribe, run, format, lengthCm],
+  );
   const apply = handleSubmit(({ length }) => run(typeSide(index, length)));
   return (
     <>

@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { fitCamera, keepInSight, middleOf, pin, reveal, toWorld, zoomedBy } from './camera';
+import { fitCamera, keepInSight, middleOf, panBy, pin, reveal, toWorld, zoomedBy } from './camera';
 import type { Camera, ScreenPoint, View, Viewport } from './camera';
 import { edgePan } from './edgePan';
 import { advance, IDLE, interrupt, type GestureState, type PointerInput } from './gesture';
@@ -27,6 +27,7 @@ export interface Canvas<Preview> {
   needsTicks(): boolean;
   tick(elapsedMs: number): void;
   zoom(factor: number, at?: ScreenPoint): void;
+  pan(rightPx: number, downPx: number): void;
   fit(): void;
   reveal(box: Box): void;
   resize(viewport: Viewport, reservedPx: number): void;
@@ -96,6 +97,9 @@ export function createCanvas<Preview>(surface: Surface<Preview>, marginPx = FIT_
       const { camera } = getState();
       const pxPerCm = zoomedBy(camera, factor, surface.content());
       if (isIdle()) setState({ camera: inSight(pin(toWorld(camera, at), at, pxPerCm)) });
+    },
+    pan(rightPx, downPx) {
+      if (isIdle()) setState({ camera: inSight(panBy(getState().camera, rightPx, downPx)) });
     },
     fit() {
       if (isIdle()) setState(fitted(getState().viewport, getState().reservedPx));

@@ -5,6 +5,7 @@ import { Platform } from 'react-native';
 
 import { hapticTick } from './hapticTick';
 import { newId } from './newId';
+import { onOutsideWrite } from './onOutsideWrite';
 import { photoStore } from './photoStore';
 import { pickPhoto } from './pickPhoto';
 import { spareStorage } from './spareStorage';
@@ -14,6 +15,7 @@ import type { Services } from '../runtime/services';
 export const deviceServices: Services = {
   storage: AsyncStorage,
   spareStorage,
+  onOutsideWrite,
   now: () => new Date(),
   newId,
   locales: getLocales,

@@ -25,7 +25,7 @@ export interface GardenStore {
   open(): Promise<void>;
   /** Shows the change at once, and resolves to whether it reached the device. If not, it is kept for a retry. */
   apply(change: GardenChange): Promise<boolean>;
-  /** Writes what is still unsaved, and resolves to whether that worked. */
+  /** Takes in what another tab has saved, writes what is still unsaved, and resolves to whether that worked. */
   flush(): Promise<boolean>;
   dismissRepairs(): void;
 }
@@ -59,7 +59,8 @@ export function createGardenStore(services: ArchiveServices, defaults: Settings)
       unsaved.splice(0, changeCount);
       // The garden is safe by now, and the next write tidies again.
       await archive.tidy().catch(() => undefined);
-    } catch {
+    } catch (error) {
+      if (error instanceof NewerFormatError) store.setState({ status: 'newerFormat' });
       isWritten = false;
     }
     if (store.getState().hasFailedWrite === isWritten) store.setState({ hasFailedWrite: !isWritten });

@@ -1,6 +1,8 @@
+import { minBy, sortBy } from '../collections';
 import { headingOf, problemOfOutline, type OutlineProblem } from './problems';
-import { boxAround } from '../geometry/box';
-import { add, dot, scale, subtract, type Point } from '../geometry/point';
+import { boxAround, boxWidth } from '../geometry/box';
+import { intersectCurves } from '../geometry/curve';
+import { add, distance, dot, scale, subtract, type Point } from '../geometry/point';
 import { cornerAt, edgesOf, type Polygon } from '../geometry/polygon';
 import { segmentLength, type Segment } from '../geometry/segment';
 import { TOLERANCE_CM } from '../geometry/tolerance';
@@ -28,15 +30,44 @@ export function moveCorner({ shapeType, vertices }: Outline, index: number, targ
   };
 }
 
+/** A U's outer width changes the path between its arms, not an arm. */
+function moveRightArm({ shapeType, vertices }: Outline, shift: number): Outline {
+  const arm = sortBy(vertices, ({ x }) => -x).slice(0, 4);
+  return {
+    shapeType,
+    vertices: vertices.map((corner) => (arm.includes(corner) ? { ...corner, x: corner.x + shift } : corner)),
+  };
+}
+
 /**
  * A free outline moves the side's end corner. A square one moves the right or lower end, so that
  * plantings, which are measured from the top left, stay where they are in the bed.
  */
-export function setSideLength(outline: Outline, index: number, lengthCm: number): Outline {
+export function setSideLength(outline: Outline, index: number, lengthCm: number, keepsNext = false): Outline {
   const side = sideAt(outline.vertices, index);
   if (lengthCm === segmentLength(side)) return outline;
   const reach = scale(headingOf(side), lengthCm);
-  const movesEnd = outline.shapeType === 'free' || reach.x + reach.y > 0;
+  if (outline.shapeType === 'free') {
+    // Otherwise typing the last side of an outline would always spoil the first.
+    const next = sideAt(outline.vertices, index + 1);
+    const bothHold = keepsNext
+      ? intersectCurves(
+          { center: side.from, radius: lengthCm },
+          { center: next.to, radius: segmentLength(next) },
+        )
+      : [];
+    return moveCorner(
+      outline,
+      index + 1,
+      minBy(bothHold, (corner) => distance(corner, side.to)) ?? add(side.from, reach),
+    );
+  }
+  if (
+    outline.shapeType === 'U' &&
+    Math.abs(side.to.x - side.from.x) === boxWidth(boxAround(outline.vertices))
+  )
+    return moveRightArm(outline, lengthCm - segmentLength(side));
+  const movesEnd = reach.x + reach.y > 0;
   return movesEnd
     ? moveCorner(outline, index + 1, add(side.from, reach))
     : moveCorner(outline, index, subtract(side.to, reach));
@@ -49,8 +80,8 @@ export const changedSides = (before: Outline, after: Outline): number[] =>
   );
 
 /** The other sides that change when one is typed. */
-export function sidesThatFollow(outline: Outline, index: number): number[] {
-  const longer = setSideLength(outline, index, 1.1 * segmentLength(sideAt(outline.vertices, index)));
+export function sidesThatFollow(outline: Outline, index: number, keepsNext = false): number[] {
+  const longer = setSideLength(outline, index, segmentLength(sideAt(outline.vertices, index)) + 5, keepsNext);
   return changedSides(outline, longer).filter((side) => side !== index);
 }
 

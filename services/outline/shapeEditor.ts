@@ -14,6 +14,7 @@ import { moveCorner } from './edits';
 import {
   addCorner,
   closeOutline,
+  NO_SIDE,
   reshapeTo,
   selectSide,
   type ShapeCommand,
@@ -77,6 +78,8 @@ export function createShapeEditor(name: string, outline: Outline, units: () => U
     isClosed: true,
     undoStack: NO_STEPS,
     selectedSide: null,
+    typedCm: null,
+    measured: {},
     problem: null,
   }));
   const { getState, setState } = store;
@@ -86,7 +89,7 @@ export function createShapeEditor(name: string, outline: Outline, units: () => U
       content: () => contentOf(getState()),
       tap: (press) => run(commandForTap(getState(), press, FINE_STEP_CM[units()])),
       grab: (press) => cornerDrag(getState(), press, FINE_STEP_CM[units()]),
-      drop: (dragged) => setState(reshapeTo(dragged)),
+      drop: (dragged) => setState((state) => ({ ...reshapeTo(dragged)(state), ...NO_SIDE })),
     },
     MARGIN_PX,
   );

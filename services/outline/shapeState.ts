@@ -1,8 +1,10 @@
 import type { Point } from '../geometry/point';
+import { segmentLength } from '../geometry/segment';
+import { TOLERANCE_CM } from '../geometry/tolerance';
 import type { Units } from '../measures/units';
 import { sameOutline, type Outline, type ShapeType } from '../model/bed';
 import { recordStep, stepBack, stepForward, type UndoStack } from '../undo';
-import { problemOfEdit, setSideLength } from './edits';
+import { problemOfEdit, setSideLength, sideAt } from './edits';
 import { problemOfOutline, problemOfSketch, type OutlineProblem } from './problems';
 import { templateOutline } from './templates';
 
@@ -16,8 +18,12 @@ export interface ShapeState extends Drawing {
   readonly name: string;
   readonly undoStack: UndoStack<Drawing>;
   readonly selectedSide: number | null;
+  /** What is typed for that side but not applied yet. NaN is text that is not a valid length. */
+  readonly typedCm: number | null;
+  /** The lengths that the gardener has typed, by side. */
+  readonly measured: Readonly<Record<number, number>>;
   /** Why the last attempt was refused. */
-  readonly problem: OutlineProblem | null;
+  readonly problem: OutlineProblem | 'badLength' | null;
 }
 
 export type ShapeCommand = (state: ShapeState) => Partial<ShapeState>;
@@ -36,17 +42,37 @@ export const rename =
   (name: string): ShapeCommand =>
   () => ({ name });
 
+export const noteTyped =
+  (typedCm: number | null): ShapeCommand =>
+  () => ({ typedCm });
+
+/** Going on from a side applies what was typed for it, or stays there if that is refused. */
 export const selectSide =
   (selectedSide: number | null): ShapeCommand =>
-  () => ({ selectedSide, problem: null });
-
-export const chooseShape =
-  (shapeType: ShapeType, units: Units): ShapeCommand =>
   (state) => {
-    const isFree = shapeType === 'free';
-    if (!isFree && shapeType === state.outline.shapeType) return {};
-    const outline = isFree ? { shapeType, vertices: [] } : templateOutline(shapeType, units);
-    return { ...attempt(state, { outline, isClosed: !isFree }, null), selectedSide: null };
+    const applied =
+      state.typedCm === null || state.selectedSide === null
+        ? { problem: null }
+        : typeSide(state.selectedSide, state.typedCm)(state);
+    return applied.problem ? applied : { ...applied, selectedSide };
+  };
+
+export const NO_SIDE = { selectedSide: null, typedCm: null };
+
+export const startSketch: ShapeCommand = (state) => ({
+  ...attempt(state, { outline: { shapeType: 'free', vertices: [] }, isClosed: false }, null),
+  ...NO_SIDE,
+});
+
+/** A bed that exists keeps its corners when it becomes free; a new one is tapped out from nothing. */
+export const chooseShape =
+  (shapeType: ShapeType, units: Units, keepsCorners = false): ShapeCommand =>
+  (state) => {
+    if (shapeType === state.outline.shapeType) return {};
+    if (shapeType === 'free' && !keepsCorners) return startSketch(state);
+    const outline =
+      shapeType === 'free' ? { ...state.outline, shapeType } : templateOutline(shapeType, units);
+    return { ...attempt(state, { outline, isClosed: true }, null), ...NO_SIDE };
   };
 
 export const reshapeTo =
@@ -54,11 +80,22 @@ export const reshapeTo =
   (state) =>
     attempt(state, { outline, isClosed: true }, problemOfEdit(state.outline, outline));
 
+/** Whether the side after this one still has a length that was typed. */
+export function isNextMeasured({ outline: { vertices }, measured }: ShapeState, index: number): boolean {
+  const next = (index + 1) % vertices.length;
+  return Math.abs(segmentLength(sideAt(vertices, next)) - (measured[next] ?? 0)) < TOLERANCE_CM;
+}
+
 export const typeSide =
   (index: number, lengthCm: number): ShapeCommand =>
   (state) => {
-    const change = reshapeTo(setSideLength(state.outline, index, lengthCm))(state);
-    return change.problem ? change : { ...change, selectedSide: null };
+    if (Number.isNaN(lengthCm)) return { problem: 'badLength' };
+    const change = reshapeTo(setSideLength(state.outline, index, lengthCm, isNextMeasured(state, index)))(
+      state,
+    );
+    return change.problem
+      ? change
+      : { ...change, ...NO_SIDE, measured: { ...state.measured, [index]: lengthCm } };
   };
 
 export const addCorner =
@@ -86,7 +123,7 @@ const travel =
   (step: typeof stepBack): ShapeCommand =>
   (state) => ({
     ...step(state.undoStack, drawingOf(state)),
-    selectedSide: null,
+    ...NO_SIDE,
     problem: null,
   });
 

@@ -1,6 +1,5 @@
+import { groupExtent, isRound, tiltOf } from './axes';
 import { minBy, sortBy } from '../collections';
-import { groupExtent } from './pitch';
-import { isRound, tiltOf } from './rows';
 import { direction } from '../geometry/angle';
 import { add, dot, scale, type Point } from '../geometry/point';
 import { TOLERANCE_CM } from '../geometry/tolerance';

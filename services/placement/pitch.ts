@@ -1,21 +1,12 @@
+import { breadthAlong } from './axes';
 import { blockerOf } from './blocker';
 import { rotate } from '../geometry/angle';
 import { intersectCurves } from '../geometry/curve';
-import { extentAlong, type Extent } from '../geometry/footprint';
+import { extentAlong } from '../geometry/footprint';
 import { length, ORIGIN, scale, type Point } from '../geometry/point';
 import { TOLERANCE_CM } from '../geometry/tolerance';
 import type { Planting } from '../model/planting';
 import { footprintOf } from '../rules/footprint';
-
-export function groupExtent(group: readonly Planting[], axis: Point): Extent {
-  const extents = group.map((planting) => extentAlong(footprintOf(planting), axis));
-  return [Math.min(...extents.map(([min]) => min)), Math.max(...extents.map(([, max]) => max))];
-}
-
-function breadthAlong(group: readonly Planting[], axis: Point): number {
-  const [min, max] = groupExtent(group, axis);
-  return max - min;
-}
 
 /**
  * How far a copy of a group must go in one direction to clear the group for good. There the two touch,

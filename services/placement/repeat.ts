@@ -1,7 +1,8 @@
+import { tiltOf } from './axes';
 import { minBy, sortBy } from '../collections';
 import { fillOffsets } from './fill';
 import { pitchAlong } from './pitch';
-import { freeInRow, tiltOf } from './rows';
+import { freeInRow } from './rows';
 import { direction } from '../geometry/angle';
 import { length, scale, type Point } from '../geometry/point';
 import type { Planting } from '../model/planting';

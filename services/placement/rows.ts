@@ -1,23 +1,13 @@
+import { tiltOf } from './axes';
 import { minBy } from '../collections';
 import { pitchAlong } from './pitch';
-import { AXES, normalizeDegrees, rotate } from '../geometry/angle';
+import { AXES, rotate } from '../geometry/angle';
 import { boxAround, boxContains, growBox, shiftBox, unionOf } from '../geometry/box';
 import { scale, type Point } from '../geometry/point';
 import { TOLERANCE_CM } from '../geometry/tolerance';
 import type { Planting } from '../model/planting';
-import { boundsOf, sharedAngle } from '../rules/footprint';
+import { boundsOf } from '../rules/footprint';
 import { fitsAt, type Ground } from '../rules/ground';
-
-export const isRound = (group: readonly Planting[]): boolean =>
-  group.length === 1 && group[0]?.shape === 'circle';
-
-/**
- * How far a group's own axes are tilted from the screen's, from −45° up to 45°. A lone round plant has
- * no axes, however its picture is turned.
- */
-export function tiltOf(group: readonly Planting[]): number {
-  return isRound(group) ? 0 : (normalizeDegrees((sharedAngle(group) ?? 0) + 45) % 90) - 45;
-}
 
 /** The offsets of a row at which the group stands on free soil, in order, up to the far end of the bed. */
 export function* freeInRow(

@@ -1,16 +1,16 @@
 import { selectionAdviceOf } from './advice';
 import { groupBy, unique } from '../collections';
 import type { Format } from '../i18n/format';
+import type { Outline } from '../model/bed';
 import type { PairingKind } from '../model/pairing';
 import type { Planting } from '../model/planting';
-import { isRound } from '../placement/rows';
 import { totalCount } from '../rules/count';
 import { tooBroadFor, type Misfit } from '../rules/fit';
-import { sharedAngle } from '../rules/footprint';
 import { positionOf } from './commands/move';
 import { selectionBoxOf } from './handles';
 import { misfitsOf, plantingDateOf, selectedOf } from './selectors';
 import type { PlanState } from './state';
+import { angleOf, isRound } from '../placement/axes';
 import { holdsGroundOn } from '../rules/span';
 
 type Plan = Pick<PlanState, 'catalogue'>;
@@ -31,10 +31,10 @@ export function sizeText(format: Format, plantings: readonly Planting[]): string
 
 export function positionText(
   { t, length }: Format,
-  state: Pick<PlanState, 'draft'>,
+  outline: Outline,
   plantings: readonly Planting[],
 ): string {
-  const { x, y } = positionOf(plantings, state);
+  const { x, y } = positionOf(plantings, outline);
   return t('plan.position.text', { left: length(x), top: length(y) });
 }
 
@@ -71,7 +71,7 @@ export function misfitText(format: Format, state: PlanState): string | undefined
 export function selectionSummary(format: Format, state: PlanState): string {
   const selected = selectedOf(state);
   if (!selected.length) return '';
-  const angle = sharedAngle(selected);
+  const angle = angleOf(selected);
   const fit = format.t(selectedMisfits(state).length ? 'plan.doesNotFit' : 'plan.fits');
   return [sizeText(format, selected), ...(angle === null ? [] : [format.angle(angle)]), fit].join(' · ');
 }
@@ -87,7 +87,7 @@ export function spokenResult(format: Format, state: PlanState): string {
   const about = selected.length
     ? [
         nameOf(format, state, selected),
-        positionText(format, state, selected),
+        positionText(format, state.draft.outline, selected),
         selectionSummary(format, state),
       ]
     : [format.t('plan.select.none')];

@@ -18,10 +18,11 @@ import { TOLERANCE_CM } from '../geometry/tolerance';
 import { laterOf } from '../measures/day';
 import { FINE_STEP_CM } from '../measures/units';
 import type { Planting } from '../model/planting';
+import { angleOf } from '../placement/axes';
 import { measureClearance, shiftTape, tapesAround, type Clearance } from '../placement/clearance';
 import { snapOffset } from '../placement/snap';
 import { findMisfits } from '../rules/fit';
-import { boundsOf, footprintOf, pivotOf, sharedAngle, sizeOf } from '../rules/footprint';
+import { boundsOf, footprintOf, pivotOf, sizeOf } from '../rules/footprint';
 import type { Ground } from '../rules/ground';
 import { onwardsFrom } from '../rules/span';
 
@@ -94,7 +95,7 @@ export function rotateDrag(state: PlanState, group: readonly Planting[], press: 
   const turnBy = memoizeOne((degrees: number): ReshapePreview => ({
     kind: 'rotate',
     ...holdAs(rotateAll(group, degrees)),
-    degrees: (sharedAngle(group) ?? 0) + degrees,
+    degrees: (angleOf(group) ?? 0) + degrees,
   }));
   return ({ point }) =>
     turnBy(normalizeDegrees(roundToStep(bearingOf(point) - bearingOf(press.point), ROTATE_STEP_DEG)));

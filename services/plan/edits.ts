@@ -3,8 +3,9 @@ import { add, type Point } from '../geometry/point';
 import { laterOf, type Day } from '../measures/day';
 import type { Plant } from '../model/plant';
 import type { Planting } from '../model/planting';
+import { angleOf } from '../placement/axes';
 import { countInArea } from '../rules/count';
-import { pivotOf, rectangleOf, sharedAngle, sizeOf, type Size } from '../rules/footprint';
+import { pivotOf, rectangleOf, sizeOf, type Size } from '../rules/footprint';
 
 export const ROTATE_STEP_DEG = 15;
 
@@ -76,13 +77,9 @@ export function rotateAll(group: readonly Planting[], degrees: number): Planting
   }));
 }
 
-/** A group that was turned together turns back together; otherwise each member straightens where it stands. */
-export function straightenAll(group: readonly Planting[]): Planting[] {
-  const angle = sharedAngle(group);
-  return angle === null
-    ? group.map((planting) => ({ ...planting, rotationDeg: 0 }))
-    : rotateAll(group, -angle);
-}
+/** A group turns back as one body. Areas at different angles each straighten where they stand. */
+export const straightenAll = (group: readonly Planting[]): Planting[] =>
+  rotateAll(group, -(angleOf(group) ?? 0)).map((planting) => ({ ...planting, rotationDeg: 0 }));
 
 /** Copies on the same spot. Their new ids leave harvests and earlier moves with the source. */
 export const copyAll = (group: readonly Planting[], { bedId, plantingDate, newId }: Origin): Planting[] =>

@@ -8,8 +8,8 @@ import { clamp } from '../geometry/scalar';
 import type { Day } from '../measures/day';
 import type { Planting } from '../model/planting';
 import { perObject } from '../perObject';
-import { groupExtent } from '../placement/pitch';
-import { boundsOf, sharedAngle, type Size } from '../rules/footprint';
+import { angleOf, groupExtent } from '../placement/axes';
+import { boundsOf, type Size } from '../rules/footprint';
 import { isTaken, type Ground } from '../rules/ground';
 import { onwardsFrom } from '../rules/span';
 
@@ -23,6 +23,8 @@ export type Handle =
   | { readonly kind: 'rotate'; readonly at: Point; readonly stemFrom: Point }
   | { readonly kind: 'resize'; readonly at: Point; readonly side: Point };
 
+export const HANDLE_PX = { rotate: 30, resize: 16 };
+
 const RESIZE_GAP_PX = 13;
 const ROTATE_GAP_PX = 34;
 const ROTATE_PAST_RESIZE_GAP_PX = RESIZE_GAP_PX + 2 * TARGET_RADIUS_PX;
@@ -32,7 +34,7 @@ const BOTTOM_RIGHT = { x: 1, y: 1 };
 const ROTATE_SIDES = [TOP, { x: 0, y: 1 }, { x: 1, y: 0 }, { x: -1, y: 0 }];
 
 export const selectionBoxOf = perObject((group: readonly Planting[]): SelectionBox => {
-  const rotationDeg = sharedAngle(group) ?? 0;
+  const rotationDeg = angleOf(group) ?? 0;
   const [left, right] = groupExtent(group, direction(rotationDeg));
   const [top, bottom] = groupExtent(group, direction(rotationDeg + 90));
   const center = rotate({ x: (left + right) / 2, y: (top + bottom) / 2 }, rotationDeg);

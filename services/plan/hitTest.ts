@@ -1,5 +1,5 @@
 import { adviceOf } from './advice';
-import { handlesOf, type Handle } from './handles';
+import { HANDLE_PX, handlesOf, type Handle } from './handles';
 import { groundOf, plantingDateOf, selectedOf, shownSetOf } from './selectors';
 import type { PlanState } from './state';
 import { placeSymbols, SYMBOL_PX } from './symbols';
@@ -14,6 +14,8 @@ import { distance, subtract } from '../geometry/point';
 import { laterOf } from '../measures/day';
 import type { Planting } from '../model/planting';
 import { footprintOf, sizeOf } from '../rules/footprint';
+import { isTaken } from '../rules/ground';
+import { onwardsFrom } from '../rules/span';
 
 /** Symbols and frames lie on plantings, which must stay easy to select, so their targets are kept small. */
 const SYMBOL_REACH_PX = SYMBOL_PX / 2 + 2;
@@ -49,6 +51,9 @@ export function plantingsAt(state: PlanState, touch: Touch): Planting[] {
     : targets.slice(0, 1);
 }
 
+export const isOnPlanting = (state: PlanState, { point }: Touch): boolean =>
+  isTaken(groundOf(state), point, onwardsFrom(plantingDateOf(state)));
+
 export const isOnSelection = (state: PlanState, touch: Touch): boolean =>
   targetsAt(state, touch).some(({ id }) => state.selection.has(id));
 
@@ -61,7 +66,10 @@ export function handleAt(state: PlanState, view: View, touch: Touch): Handle | u
     ? handlesOf(selectedOf(state), view, groundOf(state), plantingDateOf(state))
     : [];
   const handle = minBy(handles, ({ at }) => distance(at, touch.point));
-  if (!handle || distance(handle.at, touch.point) * touch.pxPerCm > TARGET_RADIUS_PX) return undefined;
+  if (!handle) return undefined;
+  // Over a planting, a handle takes only what it covers, so that the planting can still be grabbed.
+  const reachPx = isOnPlanting(state, touch) ? HANDLE_PX[handle.kind] / 2 + 2 : TARGET_RADIUS_PX;
+  if (distance(handle.at, touch.point) * touch.pxPerCm > reachPx) return undefined;
   return handle.kind === 'resize' && isOnSelection(state, touch) ? undefined : handle;
 }
 

@@ -1,6 +1,6 @@
 import { duplicate } from './commands/duplicate';
 import { stepOut } from './commands/modes';
-import { nudge, type Way } from './commands/move';
+import { nudge, WAYS, type Way } from './commands/move';
 import { removeSelection } from './commands/remove';
 import { rotateBy } from './commands/reshape';
 import { selectAll } from './commands/select';
@@ -11,6 +11,7 @@ import type { Command } from './state';
 import type { KeyPress } from '../canvas/keyPress';
 
 const ZOOM_STEP = 1.25;
+const PAN_STEP_PX = 40;
 
 type KeyAction = (editor: PlanEditor, press: KeyPress) => void;
 
@@ -19,7 +20,13 @@ const running =
   (editor, { shift, hold }) =>
     editor.run(commandFor(shift), hold);
 
-const nudging = (way: Way) => running((shift) => nudge(way, shift));
+/** With nothing selected, arrows move the view: a full bed has no soil for a mouse to drag. */
+const nudging =
+  (way: Way): KeyAction =>
+  ({ store, canvas, run }, { shift, hold }) =>
+    store.getState().selection.size
+      ? run(nudge(way, shift), hold)
+      : canvas.pan(-WAYS[way].x * PAN_STEP_PX, -WAYS[way].y * PAN_STEP_PX);
 
 const PLAIN_KEYS: Partial<Record<string, KeyAction>> = {
   arrowleft: nudging('left'),

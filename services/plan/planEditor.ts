@@ -1,12 +1,13 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { harvestsAtRisk, planToSave, type Relocation } from './saveQuestions';
-import { createCanvas, previewOf, type Canvas } from '../canvas/canvas';
+import { harvestsAtRisk, recordMoves, type Relocation } from './saveQuestions';
+import { visibleBox } from '../canvas/camera';
+import { createCanvas, openView, previewOf, type Canvas } from '../canvas/canvas';
 import { findBed } from '../garden/beds';
 import type { GardenStore } from '../garden/gardenStore';
 import { dropDraft, keepDraft, savePlan } from '../garden/plans';
-import { boxAround } from '../geometry/box';
+import { boxAround, boxesMeet } from '../geometry/box';
 import type { Day } from '../measures/day';
 import type { Bed } from '../model/bed';
 import type { Planting } from '../model/planting';
@@ -86,7 +87,10 @@ export function createPlanEditor(bed: Bed, services: PlanEditorServices): PlanEd
     const { next, notice } = applyChange(before, change, hold !== undefined && hold === lastHold);
     setState(next);
     if (notice) notify(notice);
-    if (change.reveal && next.selection.size) canvas.reveal(boundsOf(selectedOf(next)));
+    const bounds = boundsOf(selectedOf(next));
+    const hasLeftView =
+      next.draft !== before.draft && !boxesMeet(bounds, visibleBox(openView(canvas.store.getState())));
+    if (next.selection.size && (change.reveal || hasLeftView)) canvas.reveal(bounds);
     if (next.draft === before.draft) return;
     lastHold = hold;
     void garden.apply(hasChanges(next) ? keepDraft({ id: bed.id, ...changesOf(next) }) : dropDraft(bed.id));
@@ -116,13 +120,13 @@ export function createPlanEditor(bed: Bed, services: PlanEditorServices): PlanEd
       run(() => ({ notice: 'copied' }));
     },
     paste: (hold) => run(paste(clipboard.getState().plantings), hold),
-    async save(relocation = 'corrected') {
+    async save(relocation) {
       canvas.interrupt();
       const state = getState();
       if (!canSave(state) || harvestsAtRisk(state).length) return false;
-      const { draft, selection } = planToSave(state, relocation);
-      setState(tidyState({ ...state, saved: draft, draft, selection }));
-      return garden.apply(savePlan({ id: bed.id, ...changesBetween(state.saved, draft) }, state.today));
+      const next = relocation === 'moved' ? { ...state, ...recordMoves(state) } : state;
+      setState(tidyState({ ...next, saved: next.draft }));
+      return garden.apply(savePlan({ id: bed.id, ...changesBetween(state.saved, next.draft) }, state.today));
     },
     discard: () => run(({ saved }) => ({ draft: saved, asOf: null })),
     dispose: () => subscriptions.forEach((unsubscribe) => unsubscribe()),

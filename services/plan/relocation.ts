@@ -1,9 +1,10 @@
 import memoizeOne from 'memoize-one';
 
-import { byId } from '../collections';
+import { byId, idsOf } from '../collections';
 import { sameSpot, type Draft } from './draft';
 import { addDays, type Day } from '../measures/day';
 import type { Planting } from '../model/planting';
+import { movesIn } from '../rules/moves';
 import { holdsGroundOn } from '../rules/span';
 
 /** After standing for longer than this, a planting that changes place may really have been dug up and moved. */
@@ -16,20 +17,24 @@ export const relocationsFrom = memoizeOne((saved: Draft, today: Day) => {
   const settledBefore = addDays(today, -SETTLING_DAYS);
 
   const savedOf = (planting: Planting) => (isStanding(planting) ? standing.get(planting.id) : undefined);
-  const isEstablished = (planting: Planting) => (savedOf(planting)?.plantedOn ?? today) < settledBefore;
+  const establishedIds = idsOf(
+    [...standing.values()].filter((each) => movesIn(saved.plantings).lifeOf(each).plantedOn < settledBefore),
+  );
+  const isEstablished = (planting: Planting) => isStanding(planting) && establishedIds.has(planting.id);
   const hasLeftItsSpot = (planting: Planting) => !sameSpot(planting, savedOf(planting) ?? planting);
 
   return {
     isEstablished,
+    hasLeftItsSpot,
     /** Until Save asks, such a planting is taken to stand on its new spot only from today. */
     mayBeMoved: (planting: Planting) => isEstablished(planting) && hasLeftItsSpot(planting),
     /** The old record, which finishes today, and its successor. None if the planting has stayed where it was. */
-    recordsOfMove(planting: Planting, newId: () => string): Planting[] {
+    recordsOfMove(planting: Planting, successorId: string): Planting[] {
       const old = savedOf(planting);
       if (!old || !hasLeftItsSpot(planting)) return [];
       return [
         { ...old, plantedOn: planting.plantedOn, finishedOn: today },
-        { ...planting, id: newId(), plantedOn: today, movedFromId: old.id },
+        { ...planting, id: successorId, plantedOn: today, movedFromId: old.id },
       ];
     },
   };

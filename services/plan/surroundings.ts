@@ -7,6 +7,7 @@ import type { Day } from '../measures/day';
 import { outlineOf, type Bed } from '../model/bed';
 import type { Garden } from '../model/garden';
 import type { Planting } from '../model/planting';
+import { movesIn } from '../rules/moves';
 import type { Span } from '../rules/span';
 
 export const savedPlanOf = (garden: Garden, bed: Bed): Draft => ({
@@ -40,9 +41,17 @@ export function rebase(state: PlanState, saved: Draft): PlanState {
       (own[end] === before.get(own.id)?.[end] ? (now.get(own.id) ?? own) : own)[end];
     return { ...own, plantedOn: pick('plantedOn'), finishedOn: pick('finishedOn') };
   };
+  const wasMovedElsewhere = (own: Planting) =>
+    movesIn(saved.plantings).nextOf(own) && !movesIn(state.saved.plantings).nextOf(own);
   const carryOver = (snapshot: Snapshot) => {
     const own = changesBetween(state.saved, snapshot.draft);
-    return { ...snapshot, draft: withChanges(saved, { ...own, changed: own.changed.map(withTheirDates) }) };
+    return {
+      ...snapshot,
+      draft: withChanges(saved, {
+        ...own,
+        changed: own.changed.filter((each) => !wasMovedElsewhere(each)).map(withTheirDates),
+      }),
+    };
   };
   const { past, future } = state.undoStack;
   return {

@@ -1,7 +1,7 @@
 import { openSheet } from './commands/modes';
 import { boxDrag, moveDrag, resizeDrag, rotateDrag } from './drags';
 import { copyAll } from './edits';
-import { frameAt, handleAt, isOnSelection, plantingsAt, symbolAt } from './hitTest';
+import { frameAt, handleAt, isOnPlanting, isOnSelection, plantingsAt, symbolAt } from './hitTest';
 import type { Preview } from './preview';
 import type { Command, PlanState } from './state';
 import { openView, type CanvasState } from '../canvas/canvas';
@@ -10,26 +10,26 @@ import { SNAP_REACH_PX } from '../canvas/thresholds';
 import { idsOf } from '../collections';
 import { length } from '../geometry/point';
 import { MAX_COPIES } from '../model/limits';
-import { onwardsFrom } from '../rules/span';
 import { putCopies } from './commands/duplicate';
 import { placeAt } from './commands/place';
 import { put } from './commands/put';
 import { clearSelection, select, toggleSelected } from './commands/select';
-import { groundOf, originOf, plantingDateOf, selectedOf } from './selectors';
-import { isTaken } from '../rules/ground';
+import { originOf, selectedOf } from './selectors';
 
 const isGathering = ({ tool }: PlanState, { shift }: Press) => tool.name === 'multiSelect' || shift;
 
 export function commandForTap(state: PlanState, view: CanvasState<Preview>, press: Press): Command | null {
   // A handle is for dragging, so a tap on it does nothing, unless it hides a planting that the tap was meant for.
-  const isOnPlanting = isTaken(groundOf(state), press.point, onwardsFrom(plantingDateOf(state)));
-  if (!isOnPlanting && handleAt(state, openView(view), press)) return null;
+
+  if (!isOnPlanting(state, press) && handleAt(state, openView(view), press)) return null;
   const explained = isGathering(state, press)
     ? undefined
     : (symbolAt(state, view, press) ?? (state.tool.name === 'place' ? undefined : frameAt(state, press)));
   if (explained) return openSheet({ name: 'advice', ids: idsOf(explained) });
   if (state.tool.name === 'place')
     return placeAt(state.tool.plantId, press.point, SNAP_REACH_PX / press.pxPerCm);
+
+  if (state.tool.name === 'repeat') return null;
 
   const stack = plantingsAt(state, press);
   if (isGathering(state, press)) return stack[0] ? toggleSelected(stack[0].id) : null;

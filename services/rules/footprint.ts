@@ -33,11 +33,5 @@ export const footprintOf = perObject((planting: Planting): Footprint => {
 export const boundsOf = (plantings: readonly Planting[]): Box =>
   unionOf(plantings.map((planting) => footprintOf(planting).box));
 
-/** The angle that all the plantings have, or null when they differ. */
-export function sharedAngle(plantings: readonly Planting[]): number | null {
-  const angle = plantings[0]?.rotationDeg ?? 0;
-  return plantings.every(({ rotationDeg }) => rotationDeg === angle) ? angle : null;
-}
-
 /** The point that a group turns about. */
 export const pivotOf = (plantings: readonly Planting[]): Point => mean(plantings.map(({ center }) => center));

@@ -11,6 +11,9 @@ const SOURCES = ['beds', 'favourites', 'catalogue'] as const;
 /** A planting that went in longer than this before a window opened is not waiting for that window. */
 const ESTABLISHED_MONTHS = 6;
 
+/** A harvest that starts this late, like that of asparagus, belongs to the season after planting. */
+const SECOND_SEASON_WEEK = 44;
+
 export interface TodayTask {
   readonly plant: Plant;
   readonly task: Task;
@@ -37,10 +40,13 @@ export function idealToday(
     const own = current.get(plant.id) ?? [];
     return periodsOf(plant).flatMap(({ task, period }): TodayTask[] => {
       if (!open.includes(task)) return [];
-      const recentFrom = own.length ? addMonths(calendar.windowOf(period).from, -ESTABLISHED_MONTHS) : today;
-      const concerned = own.filter((each) =>
-        task === 'harvest' ? holdsGroundOn(each, today) : lifeOf(each).plantedOn >= recentFrom,
-      );
+      const settledBefore = own.length
+        ? addMonths(calendar.windowOf(period).from, -ESTABLISHED_MONTHS)
+        : today;
+      const isEstablished = (each: Planting) => lifeOf(each).plantedOn < settledBefore;
+      const isRipe = (each: Planting) =>
+        holdsGroundOn(each, today) && (period.startWeek < SECOND_SEASON_WEEK || isEstablished(each));
+      const concerned = own.filter((each) => (task === 'harvest' ? isRipe(each) : !isEstablished(each)));
       if (task === 'harvest' && !concerned.length) return [];
       const source = concerned.length
         ? 'beds'

@@ -25,14 +25,17 @@ export const movesIn = perObject((plantings: readonly Planting[]) => {
     ...follow(planting, nextOf),
   ];
 
+  const latestOf = (planting: Planting) => follow(planting, nextOf).at(-1) ?? planting;
+
   return {
     previousOf,
+    latestOf,
     nextOf,
     recordsOf,
     /** From when it first went in until it finished, wherever it stood. */
     lifeOf: (planting: Planting): Span => ({
       plantedOn: (follow(planting, previousOf).at(-1) ?? planting).plantedOn,
-      finishedOn: (follow(planting, nextOf).at(-1) ?? planting).finishedOn,
+      finishedOn: latestOf(planting).finishedOn,
     }),
   };
 });
@@ -45,3 +48,16 @@ export const recordIdsOf = (some: readonly Planting[], all: readonly Planting[])
 
 export const harvestsOf = (harvests: readonly Harvest[], plantingIds: ReadonlySet<string>): Harvest[] =>
   harvests.filter(({ plantingId }) => plantingIds.has(plantingId));
+
+/** For each removed record whose planting lives on, as when a move is undone: the record that takes its harvests. */
+export function heirsOf(removedIds: ReadonlySet<string>, all: readonly Planting[]): Map<string, string> {
+  const removed = all.filter(({ id }) => removedIds.has(id));
+  return new Map(
+    removed.flatMap((planting) => {
+      const heir = movesIn(all)
+        .recordsOf(planting)
+        .find(({ id }) => !removedIds.has(id));
+      return heir ? [[planting.id, heir.id]] : [];
+    }),
+  );
+}

@@ -38,7 +38,9 @@ export function yearSummary(
 ): PlantTotal[] {
   const plantingsById = byId(plantings);
   const byMeasure = groupBy(
-    harvests.filter(({ date }) => yearOf(date) === year || yearOf(date) === year - 1),
+    harvests.filter(
+      ({ date, plantingId }) => [year, year - 1].includes(yearOf(date)) && plantingsById.has(plantingId),
+    ),
     measureOf,
   );
   return MEASURES.flatMap((measure) => {

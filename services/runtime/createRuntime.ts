@@ -27,6 +27,7 @@ export function createRuntime(services: Services) {
   function followLanguage() {
     if (language() !== i18n.language) void i18n.changeLanguage(language());
   }
+  services.onOutsideWrite(garden.flush);
   garden.store.subscribe((state, before) => {
     if (state.garden.settings !== before.garden.settings) followLanguage();
   });

@@ -7,6 +7,7 @@ import type { ArchiveServices } from '../storage/gardenArchive';
 export interface Services extends ArchiveServices {
   readonly now: () => Date;
   readonly locales: () => readonly DeviceLocale[];
+  readonly onOutsideWrite: (listener: () => void) => void;
   readonly hapticTick: () => void;
   readonly pickPhoto: PickPhoto;
   readonly photoStore: PhotoStore;

@@ -19,7 +19,9 @@ export const listDocumentSchema = z.looseObject({
   items: z.custom<readonly unknown[]>(Array.isArray),
 });
 
-const headSchema = z.looseObject({ version: z.int(), parts: z.array(z.string()).optional() });
+const versionedSchema = z.looseObject({ version: z.number() });
+
+const partedSchema = versionedSchema.extend({ parts: z.array(z.string()) });
 
 export interface Document {
   readonly version: number;
@@ -49,11 +51,12 @@ export async function readDocument(
     return text;
   }
 
-  const head = parseJson(await read(key), headSchema);
+  const head = parseJson(await read(key), versionedSchema);
   if (head && head.version > FORMAT_VERSION) throw new NewerFormatError(key);
-  if (!head?.parts) return { document: schema.safeParse(head).data, found, partKeys: [] };
+  const parted = partedSchema.safeParse(head).data;
+  if (!parted) return { document: schema.safeParse(head).data, found, partKeys: [] };
 
-  const { parts: partKeys, ...rest } = head;
+  const { parts: partKeys, ...rest } = parted;
   const parts = [];
   for (const partKey of partKeys) parts.push(parseJson(await read(partKey), listDocumentSchema)?.items);
   const items = parts.includes(undefined) ? undefined : parts.flat();

@@ -85,3 +85,31 @@ test('first-run choices apply at once, and saving removes the welcome card', asy
   await expect(gardener.text('Noch keine Beete')).toBeVisible();
   await expect(gardener.button('Einrichten')).toBeHidden();
 });
+
+test('lengths that are typed but not applied are not lost', async ({ gardener }) => {
+  await gardener.open('/beds/new');
+  await gardener.press(/^Side 1/);
+  await gardener.type('Inside length', '200');
+  await gardener.press(/^Side 2/);
+  await gardener.type('Inside length', '1o0');
+  await gardener.press('Save');
+  await expect(gardener.text('Enter a length from 10 cm to 2000 cm.')).toBeVisible();
+  await gardener.type('Inside length', '100');
+  await gardener.press('Save');
+  await expect.poll(() => gardener.stored('beds')).toMatchObject([{ vertices: rectangle(200, 100) }]);
+});
+
+test('the browser’s Back button asks too, each time', async ({ gardener, page }) => {
+  await gardener.open('/', {});
+  await gardener.press(/^Kitchen bed/, 'Edit shape');
+  await gardener.setSide(1, '300');
+  for (const answer of ['Keep editing', 'Discard']) {
+    const { currentIndex, entries } = await gardener.fingers.session.send('Page.getNavigationHistory');
+    await gardener.fingers.session.send('Page.navigateToHistoryEntry', {
+      entryId: entries[currentIndex - 1].id,
+    });
+    await gardener.press(answer);
+  }
+  await expect(page).toHaveURL('/beds/bed');
+  await expect(gardener.text('2.00 m² · 200 × 100 cm')).toBeVisible();
+});

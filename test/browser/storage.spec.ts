@@ -13,6 +13,7 @@ test('a second tab cannot erase what the first one saved', async ({ gardener, co
   await other.arm('Basil');
   await other.tapAt(150, 50);
   expect((await other.save()).map(({ plantId }) => plantId)).toEqual(['tomato', 'basil']);
+  await expect(gardener.page.getByTestId('canvas')).toContainText('Basil');
 });
 
 test('a damaged document comes back from its spare copy', async ({ gardener, page }) => {

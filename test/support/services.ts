@@ -13,6 +13,7 @@ export const testServices = (garden = undefined, overrides = {}) => ({
   newId: () => `id-${++lastId}`,
   locales: () => [{ languageCode: 'en', regionCode: 'GB', measurementSystem: 'uk' }],
   hapticTick() {},
+  onOutsideWrite() {},
   pickPhoto: async () => 'denied',
   photoStore: { keep: async () => {}, locate: async () => null, remove: async () => {} },
   ...overrides,

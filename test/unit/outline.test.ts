@@ -104,6 +104,20 @@ test('a closing side that crosses the sketch is refused', () => {
   expect(editor.state()).toMatchObject({ problem: 'crossesItself', isClosed: false });
 });
 
+test('every side of a free outline keeps the length that was typed for it', () => {
+  const editor = openEditor('rect');
+  editor.run(chooseShape('free', 'metric', true));
+  const lengths = [150, 110, 220, 110];
+  lengths.forEach((cm, index) => editor.run(typeSide(index, cm)));
+  expect(editor.sides()).toEqual(lengths.map((cm) => expect.closeTo(cm)));
+});
+
+test('a U’s outer width changes its path and keeps its arms', () => {
+  const editor = openEditor('U');
+  editor.run(typeSide(6, 200));
+  expect(editor.sides()).toEqual([80, 120, 40, 120, 80, 200, 200, 200]);
+});
+
 test('an outline has at most 64 corners', () => {
   const ring = (count) =>
     Array.from({ length: count }, (_, index) => (2 * Math.PI * index) / count).map((angle) => ({

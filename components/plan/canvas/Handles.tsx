@@ -8,9 +8,7 @@ import type { Spot } from '@/services/canvas/crowding';
 import { PLAN_COLORS } from '@/services/drawing/ink';
 import { degreesOf } from '@/services/geometry/angle';
 import { distance, midpoint, subtract, type Point } from '@/services/geometry/point';
-import type { Handle } from '@/services/plan/handles';
-
-const HANDLE_PX = { rotate: 30, resize: 16 };
+import { HANDLE_PX, type Handle } from '@/services/plan/handles';
 
 export const handleSpot = ({ kind, at }: Handle, camera: Camera): Spot => ({
   at: toScreen(camera, at),

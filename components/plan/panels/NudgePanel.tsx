@@ -30,7 +30,11 @@ export function NudgePanel() {
   const { t, units } = format;
   const { run } = usePlanEditor();
   const { name, selected } = useSelection();
-  const position = positionText(format, { draft: usePlan((state) => state.draft) }, selected);
+  const position = positionText(
+    format,
+    usePlan(({ draft }) => draft.outline),
+    selected,
+  );
   const [isLarge, setLarge] = useState(false);
   const steps = [FINE_STEP_CM[units], LARGE_STEP_CM[units]];
 

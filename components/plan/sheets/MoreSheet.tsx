@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 
 import { Row } from '@/components/ui/Row';
 import { Sheet } from '@/components/ui/Sheet';
@@ -11,7 +12,6 @@ import { removeSelection } from '@/services/plan/commands/remove';
 import { straighten } from '@/services/plan/commands/reshape';
 import { selectAlike } from '@/services/plan/commands/select';
 import { isSelectionOnePlant, isSelectionSaved } from '@/services/plan/selectors';
-import { sharedAngle } from '@/services/rules/footprint';
 import { spanAround } from '@/services/rules/span';
 
 export function MoreSheet() {
@@ -55,12 +55,14 @@ export function MoreSheet() {
       <Row
         icon="angle-right"
         title={t('plan.straighten')}
-        disabled={sharedAngle(selected) === 0}
+        disabled={selected.every(({ rotationDeg }) => !rotationDeg)}
         onPress={() => run(straighten)}
       />
       <Row icon="content-copy" title={t('plan.copy')} onPress={copy} />
       <Row icon="select-group" title={t('plan.select.alike')} onPress={() => run(selectAlike)} />
+      {/* It stops short of the right edge, or a double tap on More would land on it. */}
       <Row
+        style={styles.narrow}
         icon="trash-can-outline"
         color="danger"
         title={t('common.delete')}
@@ -69,3 +71,5 @@ export function MoreSheet() {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ narrow: { marginRight: 64 } });

@@ -72,7 +72,7 @@ export function SaveDialog({ onSaved }: { onSaved?(): void }) {
             <Banner
               key={answer}
               tone="info"
-              text={t('dates.clash', { name: nameOf(format, state, [clash]), span: format.span(clash) })}
+              text={`${t(`plan.relocation.${answer}`)} – ${t('dates.clash', { name: nameOf(format, state, [clash]), span: format.span(clash) })}`}
             />
           ),
       )}

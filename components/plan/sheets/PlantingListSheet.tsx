@@ -32,7 +32,7 @@ export function PlantingListSheet() {
 
   function rowFor(planting: Planting) {
     const isSelected = state.selection.has(planting.id);
-    const position = positionText(format, state, [planting]);
+    const position = positionText(format, state.draft.outline, [planting]);
     return (
       <Row
         title={nameOf(format, state, [planting])}

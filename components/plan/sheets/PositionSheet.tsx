@@ -8,18 +8,18 @@ import { usePlanEditor } from '@/contexts/planEditor';
 import { usePlan, useSelection } from '@/hooks/usePlan';
 import { lengthText } from '@/services/forms/length';
 import { positionForm } from '@/services/forms/plan';
-import { isRound } from '@/services/placement/rows';
+import { isRound } from '@/services/placement/axes';
 import { moveTo, positionOf } from '@/services/plan/commands/move';
 
 export function PositionSheet() {
   const format = useFormat();
   const { t } = format;
   const { run } = usePlanEditor();
-  const draft = usePlan((state) => state.draft);
+  const outline = usePlan(({ draft }) => draft.outline);
   const { selected } = useSelection();
-  const position = positionOf(selected, { draft });
+  const position = positionOf(selected, outline);
   const { control, handleSubmit } = useForm({
-    resolver: zodResolver(positionForm(format, draft.outline.vertices, position)),
+    resolver: zodResolver(positionForm(format, outline.vertices, position)),
     defaultValues: { x: lengthText(format, position.x), y: lengthText(format, position.y) },
   });
   const apply = handleSubmit((typed) => run(moveTo(typed)));

@@ -1,32 +1,26 @@
-import { useShallow } from 'zustand/react/shallow';
-
 import { DatesSheet } from '@/components/dates/DatesSheet';
 import { useFormat } from '@/contexts/format';
 import { usePlanEditor } from '@/contexts/planEditor';
-import { usePlan, useSelection } from '@/hooks/usePlan';
+import { usePlan } from '@/hooks/usePlan';
 import { datesProblem } from '@/services/forms/dates';
-import { laterOf } from '@/services/measures/day';
-import { setDates } from '@/services/plan/commands/dates';
-import { harvestsOfSelection } from '@/services/plan/commands/remove';
-import { plantingDateOf } from '@/services/plan/selectors';
+import { redatedSelection, setDates, suggestedEnd, type DatesPurpose } from '@/services/plan/commands/dates';
+import { selectedOf } from '@/services/plan/selectors';
+import { movesIn } from '@/services/rules/moves';
 
-export function SelectionDatesSheet({ purpose }: { readonly purpose: 'edit' | 'finish' }) {
+export function SelectionDatesSheet({ purpose }: { readonly purpose: DatesPurpose }) {
   const format = useFormat();
   const { run } = usePlanEditor();
-  const { selected } = useSelection();
-  const all = usePlan(({ draft }) => draft.plantings);
-  const harvests = usePlan(useShallow(harvestsOfSelection));
-  const finishedOn = [
-    ...selected.map(({ plantedOn }) => plantedOn),
-    ...harvests.map(({ date }) => date),
-  ].reduce(laterOf, usePlan(plantingDateOf));
+  const state = usePlan((whole) => whole);
+  const { plantings } = state.draft;
   return (
     <DatesSheet
       purpose={purpose}
-      plantings={selected}
-      suggested={purpose === 'finish' ? { finishedOn } : {}}
-      problemOf={(redated) => datesProblem(format, redated, all, harvests)}
-      onApply={(dates) => run(setDates(dates))}
+      spans={selectedOf(state).map(movesIn(plantings).lifeOf)}
+      suggested={purpose === 'finish' ? { finishedOn: suggestedEnd(state) } : {}}
+      problemOf={(dates) =>
+        datesProblem(format, redatedSelection(state, dates, purpose), plantings, state.harvests)
+      }
+      onApply={(dates) => run(setDates(dates, purpose))}
     />
   );
 }

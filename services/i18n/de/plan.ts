@@ -66,8 +66,8 @@ export const plan: Translation['plan'] = {
     text: '{{left}} von links, {{top}} von oben',
     fromLeft: 'Von der linken Wand',
     fromTop: 'Von der oberen Wand',
-    toStem: 'Miss von der Innenseite der Wand bis zur Pflanzenmitte.',
-    toEdge: 'Miss von der Innenseite der Wand bis zum nächsten Rand der Auswahl.',
+    toStem: 'Miss bis zur Pflanzenmitte, von der Innenseite der Wände ganz links und ganz oben.',
+    toEdge: 'Miss bis zum Rand der Auswahl, von der Innenseite der Wände ganz links und ganz oben.',
   },
   size: {
     edit: 'Größe eingeben',

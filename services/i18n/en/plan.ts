@@ -64,8 +64,10 @@ export const plan = {
     text: '{{left}} from the left, {{top}} from the top',
     fromLeft: 'From the left wall',
     fromTop: 'From the top wall',
-    toStem: 'Measure from the inside of the wall to the plant’s stem.',
-    toEdge: 'Measure from the inside of the wall to the nearest edge of the selection.',
+    toStem:
+      'Measure to the plant’s stem, from the inside of the walls that are furthest left and furthest up.',
+    toEdge:
+      'Measure to the selection’s edge, from the inside of the walls that are furthest left and furthest up.',
   },
   size: {
     edit: 'Set size',

@@ -66,8 +66,9 @@ export const plan: Translation['plan'] = {
     text: 'A {{left}} de la izquierda y {{top}} de arriba',
     fromLeft: 'Desde la pared izquierda',
     fromTop: 'Desde la pared superior',
-    toStem: 'Mide desde el interior de la pared hasta el tallo.',
-    toEdge: 'Mide desde el interior de la pared hasta el borde más cercano de la selección.',
+    toStem: 'Mide hasta el tallo, desde el interior de las paredes situadas más a la izquierda y más arriba.',
+    toEdge:
+      'Mide hasta el borde de la selección, desde el interior de las paredes situadas más a la izquierda y más arriba.',
   },
   size: {
     edit: 'Indicar tamaño',

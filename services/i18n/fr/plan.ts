@@ -66,8 +66,10 @@ export const plan: Translation['plan'] = {
     text: 'À {{left}} de la gauche et {{top}} du haut',
     fromLeft: 'Depuis la paroi gauche',
     fromTop: 'Depuis la paroi du haut',
-    toStem: 'Mesurez de l’intérieur de la paroi jusqu’au pied de la plante.',
-    toEdge: 'Mesurez de l’intérieur de la paroi au bord le plus proche de la sélection.',
+    toStem:
+      'Mesurez jusqu’au pied de la plante, depuis l’intérieur des parois les plus à gauche et les plus en haut.',
+    toEdge:
+      'Mesurez jusqu’au bord de la sélection, depuis l’intérieur des parois les plus à gauche et les plus en haut.',
   },
   size: {
     edit: 'Saisir les dimensions',

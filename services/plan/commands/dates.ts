@@ -1,17 +1,37 @@
 import { idsOf } from '../../collections';
-import { addDays, earlierOf, type Day } from '../../measures/day';
+import { addDays, earlierOf, laterOf, type Day } from '../../measures/day';
 import type { Planting } from '../../model/planting';
-import { isFinishedBy, type Span } from '../../rules/span';
-import { plantingDateOf } from '../selectors';
-import { SELECT_TOOL, type Command } from '../state';
-import { editSelection } from './put';
-
+import { redate, toFinishOn } from '../../rules/redate';
+import { isFinishedBy, spanAround, type Span } from '../../rules/span';
+import { plantingDateOf, selectedOf } from '../selectors';
+import { SELECT_TOOL, type Command, type PlanState } from '../state';
+import { harvestsOfSelection } from './remove';
+import { withPlantings } from '../draft';
 export const setPlantingDate =
   (day: Day): Command =>
   ({ today }) => ({ chosenDate: day === today ? null : day });
 
-export const setDates = (dates: Partial<Span>): Command =>
-  editSelection((selected) => selected.map((planting) => ({ ...planting, ...dates })));
+/** Finishing sets only the end. */
+export type DatesPurpose = 'edit' | 'finish';
+
+export function redatedSelection(state: PlanState, dates: Partial<Span>, purpose: DatesPurpose): Planting[] {
+  const selected = selectedOf(state);
+  return redate(
+    purpose === 'finish' && dates.finishedOn ? toFinishOn(dates.finishedOn, selected) : selected,
+    dates,
+    state.draft.plantings,
+  );
+}
+
+export const setDates =
+  (dates: Partial<Span>, purpose: DatesPurpose = 'edit'): Command =>
+  (state) => ({ draft: withPlantings(state.draft, redatedSelection(state, dates, purpose)) });
+
+/** The planting date, unless the selection starts, or was still harvested, after it. */
+export function suggestedEnd(state: PlanState): Day {
+  const harvestDays = harvestsOfSelection(state).map(({ date }) => date);
+  return [plantingDateOf(state), spanAround(selectedOf(state)).plantedOn, ...harvestDays].reduce(laterOf);
+}
 
 /** Null goes back to editing. */
 export const viewAsOf =

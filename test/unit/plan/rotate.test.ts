@@ -53,6 +53,14 @@ test('straightening turns a group back as one body', async () => {
   expect(hasChanges(plan.state())).toBe(false);
 });
 
+test('a level row stays level when it is straightened, however its pictures are turned', async () => {
+  const plan = await openPlan([15, 45, 75, 105].map((x) => lettuce(x, 15, { rotationDeg: 15 })));
+  const before = plan.centers();
+  plan.run(selectAll);
+  plan.run(straighten);
+  expect([plan.centers(), plan.plantings()[0].rotationDeg]).toEqual([before, 0]);
+});
+
 test('widening a turned area goes by whole cells and leaves the opposite edge in place', async () => {
   const area = carrots(30, 20, 100, 50, { rotationDeg: 45 });
   const plan = await openPlan([area]);

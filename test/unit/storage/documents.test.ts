@@ -79,7 +79,7 @@ test('with no good copy, only that collection starts afresh, and its text is kep
 
 test('a newer format is left alone', async () => {
   const services = testServices({});
-  services.storage.items.set('plantings', '{"version":2,"rows":[]}').set('beds', 'damaged too');
+  services.storage.items.set('plantings', '{"version":2,"parts":[{}]}').set('beds', 'damaged too');
   const before = new Map(services.storage.items);
   const app = await launch(services);
   expect(await app.garden.apply(putBed(aBed()))).toBe(false);

@@ -78,6 +78,17 @@ describe('Ideal today', () => {
     expect(countToSow(tasks, 'bed')).toBe(1);
   });
 
+  test('has asparagus harvested only from its second season', () => {
+    const harvestsFor = (plantedOn) =>
+      idealToday(
+        [catalogueWith([]).get('asparagus')],
+        [single('asparagus', 45, 0, 0, { plantedOn })],
+        [],
+        on('2027-04-25'),
+      ).filter(({ task }) => task === 'harvest').length;
+    expect(['2026-04-01', '2027-04-01'].map(harvestsFor)).toEqual([1, 0]);
+  });
+
   test('gives a strawberry of last August only a harvest task in June', () => {
     const plantings = [single('strawberry', 30, 0, 0, { plantedOn: '2026-08-15' })];
     const tasksOn = (today) => idealToday([catalogueWith([]).get('strawberry')], plantings, [], on(today));

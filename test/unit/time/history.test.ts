@@ -151,6 +151,40 @@ describe('an established planting that changes place', () => {
     expect(plan.runtime.state().garden).toMatchObject({ plantings: [], harvests: [] });
   });
 
+  test('keeps its old spot when a later edit is undone, and its harvests when the move is', async () => {
+    const plan = await openPlan([thyme(30)]);
+    const stored = () => plan.runtime.state().garden;
+    plan.drag([30, 50], [150, 50]);
+    plan.run(duplicate);
+    await plan.save('moved');
+    plan.run(undo);
+    await plan.save();
+    expect(centersOf(stored().plantings)).toEqual([
+      [30, 50],
+      [150, 50],
+    ]);
+
+    await plan.runtime.garden.apply(putHarvest(aHarvest(stored().plantings[1])));
+    plan.run(undo);
+    await plan.save();
+    expect(stored()).toMatchObject({
+      plantings: [{ finishedOn: null }],
+      harvests: [{ plantingId: stored().plantings[0].id }],
+    });
+  });
+
+  test('is one planting to its dates, and is asked about again soon after a move', async () => {
+    const old = { ...thyme(30), finishedOn: '2027-05-05' };
+    const plan = await openPlan([old, { ...thyme(90), plantedOn: '2027-05-05', movedFromId: old.id }]);
+    plan.drag([90, 50], [150, 50]);
+    plan.run(setDates({ plantedOn: '2027-02-15', finishedOn: '2027-09-01' }));
+    expect(plan.plantings()).toMatchObject([
+      { plantedOn: '2027-02-15', finishedOn: '2027-05-05' },
+      { plantedOn: '2027-05-05', finishedOn: '2027-09-01' },
+    ]);
+    expect(possiblyMoved(plan.state())).toHaveLength(1);
+  });
+
   test('keeps dates that are changed elsewhere before it is saved', async () => {
     const planting = thyme(30);
     const plan = await openPlan([planting]);
@@ -158,6 +192,17 @@ describe('an established planting that changes place', () => {
     await plan.runtime.garden.apply(putPlantings([{ ...planting, plantedOn: '2027-02-01' }]));
     expect(plan.plantings()).toMatchObject([{ center: { x: 150 }, plantedOn: '2027-02-01' }]);
   });
+});
+
+test('finishing a selection lengthens no crop, and leaves alone what starts later', async () => {
+  const plan = await openPlan([
+    thyme(30),
+    lettuce(90, 50, { finishedOn: '2027-06-01' }),
+    lettuce(150, 50, { plantedOn: '2027-08-01' }),
+  ]);
+  plan.run(selectAll);
+  plan.run(setDates({ finishedOn: '2027-07-01' }, 'finish'));
+  expect(plan.plantings().map(({ finishedOn }) => finishedOn)).toEqual(['2027-07-01', '2027-06-01', null]);
 });
 
 test('undoing a harvested planting cannot be saved without a confirmation', async () => {

@@ -1,0 +1,18 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+
+/** Stops the browser's own Back before the address changes, which the navigator cannot do. `onHeld` must be stable. */
+export function useBrowserBack(isHeld: boolean, onHeld: () => void): void {
+  useFocusEffect(
+    useCallback(() => {
+      function hold(event: NavigateEvent) {
+        if (!isHeld || event.navigationType !== 'traverse' || !event.userInitiated || !event.cancelable)
+          return;
+        event.preventDefault();
+        onHeld();
+      }
+      window.navigation?.addEventListener('navigate', hold);
+      return () => window.navigation?.removeEventListener('navigate', hold);
+    }, [isHeld, onHeld]),
+  );
+}
