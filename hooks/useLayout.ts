@@ -13,6 +13,7 @@ export function useLayout() {
     isWide: width >= 720 && height >= 600,
     /** A phone on its side: panels go beside the canvas instead of under it. */
     isShort: height < 600 && width > height && width >= 560,
+    isNarrow: width / textScale < 360,
     /** Things that usually share a line have to be stacked. */
     isCramped: width / textScale < 270,
   };

@@ -17,7 +17,7 @@ import { totalCount } from '@/services/rules/count';
 import { countToSow } from '@/services/rules/idealToday';
 import { isFinishedBy } from '@/services/rules/span';
 
-import { BedThumbnail } from './BedThumbnail';
+import { BedThumbnail, THUMBNAIL_PX } from './BedThumbnail';
 
 interface Props {
   readonly bed: Bed;
@@ -89,5 +89,5 @@ const useStyles = themedStyles((colors) => ({
     paddingRight: TOUCH_TARGET + 4,
   },
   names: { flexGrow: 1, flexShrink: 1 },
-  menu: { position: 'absolute', right: 4, bottom: 10 },
+  menu: { position: 'absolute', right: 4, top: THUMBNAIL_PX + 10 },
 }));

@@ -12,7 +12,7 @@ import { boxAround } from '@/services/geometry/box';
 import type { Polygon } from '@/services/geometry/polygon';
 import type { Planting } from '@/services/model/planting';
 
-const HEIGHT_PX = 188;
+export const THUMBNAIL_PX = 188;
 const MARGIN_PX = 20;
 
 interface Props {
@@ -23,7 +23,7 @@ interface Props {
 
 export const BedThumbnail = memo(function BedThumbnail({ outline, plantings, width }: Props) {
   const catalogue = useCatalogue();
-  const viewport = { width, height: HEIGHT_PX };
+  const viewport = { width, height: THUMBNAIL_PX };
   const view = { viewport, camera: fitCamera(boxAround(outline), viewport, MARGIN_PX) };
   return (
     <View aria-hidden style={[viewport, { backgroundColor: useColors().sunken }]}>

@@ -11,6 +11,7 @@ import { GUTTER } from '@/components/ui/theme';
 import { useFormat } from '@/contexts/format';
 import { useColumns } from '@/hooks/useColumns';
 import { useGarden } from '@/hooks/useGarden';
+import { useLayout } from '@/hooks/useLayout';
 import { useIsLocked } from '@/hooks/usePurchase';
 import { useResumeDraft } from '@/hooks/useResumeDraft';
 import type { Bed } from '@/services/model/bed';
@@ -28,6 +29,8 @@ export function BedsScreen() {
   const isLocked = useIsLocked();
   useResumeDraft();
 
+  // In a short window, the empty state's own button would be below the fold.
+  const isButtonFloating = useLayout().isShort || beds.length > 0;
   const create = {
     icon: 'plus',
     label: t('beds.create'),
@@ -35,7 +38,7 @@ export function BedsScreen() {
   } as const;
   return (
     <Screen title={t('beds.title')}>
-      <TabHeader title={t('beds.title')} />
+      <TabHeader isFullWidth title={t('beds.title')} />
       <FlatList
         key={columns}
         data={beds}
@@ -48,10 +51,14 @@ export function BedsScreen() {
         renderItem={({ item }) => <BedCard bed={item} width={columnWidth} onMenu={setMenuBed} />}
         ListHeaderComponent={showWelcome ? <WelcomeCard /> : null}
         ListEmptyComponent={
-          <EmptyState title={t('beds.empty.title')} message={t('beds.empty.message')} action={create} />
+          <EmptyState
+            title={t('beds.empty.title')}
+            message={t('beds.empty.message')}
+            action={isButtonFloating ? undefined : create}
+          />
         }
       />
-      {beds.length > 0 && (
+      {isButtonFloating && (
         <MaxTextScale value={BAR_TEXT_SCALE}>
           <Button style={styles.create} {...create} />
         </MaxTextScale>

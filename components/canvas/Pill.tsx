@@ -1,9 +1,8 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { BAR_TEXT_SCALE, Text, type TextVariant } from '@/components/ui/Text';
+import { Text, useTextScale, type TextVariant } from '@/components/ui/Text';
 import { RADIUS, TYPE } from '@/components/ui/theme';
-import { useLayout } from '@/hooks/useLayout';
 import type { Spot } from '@/services/canvas/crowding';
 import { PLAN_COLORS } from '@/services/drawing/ink';
 
@@ -20,8 +19,7 @@ export const placedAt = ({ at, width, height }: Spot) =>
   }) as const;
 
 /** The size at which text shows on a canvas, for laying labels out. */
-export const useCanvasFontPx = (variant: TextVariant): number =>
-  TYPE[variant].fontSize * Math.min(useLayout().textScale, BAR_TEXT_SCALE);
+export const useCanvasFontPx = (variant: TextVariant): number => TYPE[variant].fontSize * useTextScale();
 
 interface Props {
   readonly text: string;

@@ -40,7 +40,7 @@ export function Stage({ canvas, label, panel, panelPx, tools, controls, children
     <MaxTextScale value={BAR_TEXT_SCALE}>
       <View style={[styles.stage, isShort && styles.sideBySide]}>
         <View style={isShort ? layout.fill : styles.behind}>
-          <CanvasSurface canvas={canvas} label={label} reservedPx={bottom + (isShort ? GUTTER : panelPx)}>
+          <CanvasSurface canvas={canvas} label={label} reservedPx={bottom + (isShort ? 2 * GUTTER : panelPx)}>
             {children}
           </CanvasSurface>
           {controls}
@@ -74,7 +74,7 @@ export function Stage({ canvas, label, panel, panelPx, tools, controls, children
   );
 }
 
-const SIDE_PANEL_PX = 328;
+const SIDE_PANEL_PX = 320;
 
 const useStyles = themedStyles((colors) => ({
   stage: { flex: 1, justifyContent: 'flex-end' },
@@ -98,7 +98,14 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
     boxShadow: `0 0 0 1px ${colors.line}`,
   },
-  floating: { alignSelf: 'center', width: '94%', maxWidth: 560, borderRadius: RADIUS.panel },
+  floating: { alignSelf: 'center', width: '94%', maxWidth: 780, borderRadius: RADIUS.panel },
   side: { width: SIDE_PANEL_PX, maxHeight: '100%', marginTop: 1, borderTopRightRadius: 0 },
-  content: { gap: 6, paddingHorizontal: 12, paddingTop: 12, paddingBottom: 10 },
+  content: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
+    gap: 6,
+    paddingHorizontal: 12,
+    paddingTop: 12,
+    paddingBottom: 10,
+  },
 }));

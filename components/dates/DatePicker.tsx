@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Chip } from '@/components/ui/Chip';
 import { Overlay } from '@/components/ui/Overlay';
 import { useFormat } from '@/contexts/format';
+import { useLayout } from '@/hooks/useLayout';
 import type { Day } from '@/services/measures/day';
 
 import { DaySheet } from './DaySheet';
@@ -14,7 +15,15 @@ interface ChipProps {
 }
 
 export function DateChip({ label, text, ...chip }: ChipProps & { onPress(): void }) {
-  return <Chip icon="calendar-blank-outline" label={`${label}: ${text}`} text={text} {...chip} />;
+  const { isNarrow } = useLayout();
+  return (
+    <Chip
+      icon={isNarrow ? undefined : 'calendar-blank-outline'}
+      label={`${label}: ${text}`}
+      text={text}
+      {...chip}
+    />
+  );
 }
 
 interface Props extends Partial<ChipProps> {

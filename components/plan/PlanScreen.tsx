@@ -29,7 +29,8 @@ function Plan() {
   const { t } = useFormat();
   const editor = usePlanEditor();
   const name = usePlan(({ bed }) => bed.name);
-  const { isShort } = useLayout();
+  const { isShort, width, textScale } = useLayout();
+  const sharesHeader = isShort && width / textScale >= 740;
   useKeys(useCallback((press) => pressKey(editor, press), [editor]));
   usePlanFeedback();
 
@@ -49,11 +50,11 @@ function Plan() {
   );
   return (
     <Screen title={name}>
-      <PlanHeader>{isShort && <PlanToolbar />}</PlanHeader>
+      <PlanHeader>{sharesHeader && <PlanToolbar />}</PlanHeader>
       <View style={styles.columns}>
         <PlanPicker />
         <View style={layout.fill}>
-          {!isShort && <PlanToolbar />}
+          {!sharesHeader && <PlanToolbar />}
           <Stage
             canvas={editor.canvas}
             label={t('plan.canvas', { name })}

@@ -71,7 +71,7 @@ function EditingButtons() {
 export function PlanToolbar() {
   const isEditing = usePlan(({ asOf }) => !asOf);
   return (
-    <MaxTextScale value={useLayout().isCramped ? 1 : BAR_TEXT_SCALE}>
+    <MaxTextScale value={useLayout().isNarrow ? 1 : BAR_TEXT_SCALE}>
       <View style={styles.toolbar}>
         <View style={styles.date}>
           <PlanDate />

@@ -22,14 +22,22 @@ interface Props {
 export const SuggestionRow = memo(function SuggestionRow({ plant, suitability, detail, onChoose }: Props) {
   const format = useFormat();
   const name = format.plant(plant);
-  const badge = (suitability === 'good' || suitability === 'bad') && <Badge kind={suitability} />;
+  const picture = (
+    <View>
+      <PlantPicture plant={plant} />
+      {(suitability === 'good' || suitability === 'bad') && (
+        <View style={styles.corner}>
+          <Badge kind={suitability} size={20} />
+        </View>
+      )}
+    </View>
+  );
   return (
     <View style={styles.line}>
       <Row
         title={name}
         detail={detail}
-        leading={<PlantPicture plant={plant} />}
-        trailing={badge}
+        leading={picture}
         style={layout.fill}
         onPress={() => onChoose(plant.id)}
       />
@@ -42,4 +50,7 @@ export const SuggestionRow = memo(function SuggestionRow({ plant, suitability, d
   );
 });
 
-const styles = StyleSheet.create({ line: { flexDirection: 'row', alignItems: 'center', marginRight: -10 } });
+const styles = StyleSheet.create({
+  corner: { position: 'absolute', right: -5, bottom: -3 },
+  line: { flexDirection: 'row', alignItems: 'center', marginRight: -10 },
+});

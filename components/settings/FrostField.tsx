@@ -9,6 +9,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { layout } from '@/components/ui/theme';
 import { useFormat } from '@/contexts/format';
+import { useLayout } from '@/hooks/useLayout';
 import { countUpTo } from '@/services/collections';
 import { mostDaysIn } from '@/services/measures/day';
 import type { Hemisphere, MonthDay } from '@/services/model/settings';
@@ -30,7 +31,7 @@ function FrostSheet({ value, hemisphere, onChange }: Props) {
     <Sheet title={t('settings.frost.label')} content="form">
       <Choice
         label={t('settings.frost.month')}
-        cellPx={72}
+        columns={4}
         options={countUpTo(12)}
         value={month}
         textOf={(each) => format.month(each, 'short')}
@@ -38,7 +39,7 @@ function FrostSheet({ value, hemisphere, onChange }: Props) {
       />
       <Choice
         label={t('settings.frost.day')}
-        cellPx={48}
+        columns={useLayout().width < 360 ? 5 : 6}
         options={countUpTo(mostDaysIn(month))}
         value={value?.month === month ? value.day : undefined}
         textOf={String}

@@ -22,7 +22,7 @@ import { ShapePanel } from './ShapePanel';
 import { ShapeTools, TemplateChoice } from './ShapeTools';
 import { SideLabels } from './SideLabels';
 
-const PANEL_PX = 120;
+const PANEL_PX = { metric: 130, imperial: 170 };
 
 /** Stores the result, and returns how to go on to the next screen. */
 type Finish = (name: string, outline: Outline) => () => void;
@@ -79,7 +79,7 @@ export function ShapeEditorView({ guard, planted, onSave, onTakeToPlan }: Props)
         canvas={editor.canvas}
         label={t('shape.canvas', { measures })}
         panel={panel}
-        panelPx={PANEL_PX}
+        panelPx={PANEL_PX[format.units]}
         tools={<ShapeTools />}
         controls={<SideLabels />}
       >

@@ -7,6 +7,7 @@ import { LengthField } from '@/components/ui/LengthField';
 import { Text } from '@/components/ui/Text';
 import { useFormat } from '@/contexts/format';
 import { useShapeEditor } from '@/contexts/shapeEditor';
+import { useLayout } from '@/hooks/useLayout';
 import { sideForm } from '@/services/forms/bed';
 import { lengthText } from '@/services/forms/length';
 import { noteTyped, typeSide } from '@/services/outline/shapeState';
@@ -20,6 +21,7 @@ interface Props {
 export function SideForm({ index, lengthCm, isFree }: Props) {
   const format = useFormat();
   const { t } = format;
+  const { height } = useLayout();
   const { run } = useShapeEditor();
   const { control, handleSubmit, subscribe } = useForm({
     resolver: zodResolver(sideForm(format, lengthCm)),
@@ -45,9 +47,11 @@ export function SideForm({ index, lengthCm, isFree }: Props) {
         action={<Button label={t('common.apply')} onPress={apply} />}
         onSubmit={apply}
       />
-      <Text variant="caption" color="muted">
-        {t(isFree ? 'shape.hint.freeSide' : 'shape.hint.squareSide')}
-      </Text>
+      {height >= 620 && (
+        <Text variant="caption" color="muted">
+          {t(isFree ? 'shape.hint.freeSide' : 'shape.hint.squareSide')}
+        </Text>
+      )}
     </>
   );
 }

@@ -21,7 +21,7 @@ export function Chip({ text, icon, leading, isOn, style, ...rest }: Props) {
       <View style={[styles.chip, isOn && styles.on]}>
         {leading}
         {icon && <Icon name={icon} size={18} />}
-        <Text variant="label">{text ?? rest.label}</Text>
+        {text !== '' && <Text variant="label">{text ?? rest.label}</Text>}
       </View>
     </Touchable>
   );

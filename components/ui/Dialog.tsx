@@ -2,11 +2,12 @@ import type { PropsWithChildren } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { useFormat } from '@/contexts/format';
+import { useLayout } from '@/hooks/useLayout';
 
 import { Button, type ButtonProps } from './Button';
 import { Entrance } from './Entrance';
 import { useOverlay } from './Overlay';
-import { Text } from './Text';
+import { BAR_TEXT_SCALE, MaxTextScale, Text } from './Text';
 import { RADIUS, themedStyles } from './theme';
 
 interface Props extends PropsWithChildren {
@@ -21,21 +22,26 @@ export function Dialog({ title, message, actions, cancelLabel, children }: Props
   const { t } = useFormat();
   const { titleId, close } = useOverlay();
   const styles = useStyles();
+  const { isShort } = useLayout();
   return (
     <Entrance style={styles.dialog}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-        <Text id={titleId} variant="title" heading={2}>
-          {title}
-        </Text>
+        <MaxTextScale value={BAR_TEXT_SCALE}>
+          <Text id={titleId} variant="title" heading={2}>
+            {title}
+          </Text>
+        </MaxTextScale>
         {message && <Text color="muted">{message}</Text>}
         {children}
-        <View style={actions.length > 1 ? styles.stacked : styles.inLine}>
+      </ScrollView>
+      <MaxTextScale value={BAR_TEXT_SCALE}>
+        <View style={[styles.actions, actions.length > 1 && !isShort ? styles.stacked : styles.inLine]}>
           <Button look="plain" label={cancelLabel ?? t('common.cancel')} onPress={close} />
           {actions.map((action) => (
             <Button key={action.label} {...action} />
           ))}
         </View>
-      </ScrollView>
+      </MaxTextScale>
     </Entrance>
   );
 }
@@ -51,7 +57,8 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.card,
     overflow: 'hidden',
   },
-  body: { gap: 12, padding: 22 },
-  inLine: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 8, marginTop: 6 },
-  stacked: { flexDirection: 'column-reverse', gap: 8, marginTop: 6 },
+  body: { gap: 12, padding: 22, paddingBottom: 6 },
+  actions: { gap: 8, padding: 22, paddingTop: 12 },
+  inLine: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end' },
+  stacked: { flexDirection: 'column-reverse' },
 }));

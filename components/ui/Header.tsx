@@ -22,41 +22,63 @@ interface Props extends PropsWithChildren {
 
 /** The top of a screen that was opened from another. Its children are the screen's actions. */
 export function Header({ title, subtitle, edit, children }: Props) {
-  const { t } = useFormat();
-  const { isCramped, isShort } = useLayout();
+  const { t, units } = useFormat();
+  const { width, isNarrow, isShort } = useLayout();
+  // The measures never wrap: that would resize the canvas in the middle of a drag. Feet and inches are the longer.
+  const hasOwnLine = isNarrow || (units === 'imperial' && width < 440);
   const measures = subtitle && (
-    <Text variant="caption" color="muted" style={isCramped && styles.ownLine}>
-      {subtitle}
-    </Text>
+    <MaxTextScale value={isNarrow ? 1.2 : BAR_TEXT_SCALE}>
+      <Text
+        variant="caption"
+        color="muted"
+        numberOfLines={1}
+        style={hasOwnLine && [styles.ownLine, !isNarrow && styles.underTitle]}
+      >
+        {subtitle}
+      </Text>
+    </MaxTextScale>
   );
   return (
     <MaxTextScale value={BAR_TEXT_SCALE}>
-      <View style={[styles.header, isShort && styles.short]}>
+      <View style={[styles.header, isShort && styles.short, !subtitle && layout.readable]}>
         <IconButton icon="arrow-left" label={t('common.back')} onPress={goBack} />
         <View style={layout.fill}>
           <View style={layout.row}>
-            <MaxTextScale value={isCramped ? 1 : BAR_TEXT_SCALE}>
-              <Text variant="title" heading={1} numberOfLines={2}>
+            <MaxTextScale value={isNarrow ? 1 : BAR_TEXT_SCALE}>
+              <Text variant="title" heading={1} numberOfLines={subtitle ? 1 : 2}>
                 {title}
               </Text>
             </MaxTextScale>
             {edit && <Icon name="pencil-outline" size={16} color="muted" />}
           </View>
-          {!isCramped && measures}
+          {!hasOwnLine && measures}
           {edit && <Touchable style={styles.edit} {...edit} />}
         </View>
         {children}
       </View>
-      {isCramped && measures}
+      {hasOwnLine && measures}
     </MaxTextScale>
   );
 }
 
 /** The top of one of the four tabs. */
-export function TabHeader({ title }: { readonly title: string }) {
+export function TabHeader({
+  title,
+  isFullWidth,
+}: {
+  readonly title: string;
+  readonly isFullWidth?: boolean;
+}) {
   const { t } = useFormat();
   return (
-    <View style={[styles.header, styles.tab, useLayout().isShort && styles.short]}>
+    <View
+      style={[
+        styles.header,
+        styles.tab,
+        useLayout().isShort && styles.short,
+        !isFullWidth && layout.readable,
+      ]}
+    >
       <Text variant="display" heading={1} style={layout.fill}>
         {title}
       </Text>
@@ -78,5 +100,6 @@ const styles = StyleSheet.create({
   short: { paddingTop: 4, paddingBottom: 4 },
   tab: { paddingLeft: GUTTER + 4, paddingRight: 6, paddingTop: 14, paddingBottom: 8 },
   ownLine: { paddingHorizontal: GUTTER, flexShrink: 0 },
+  underTitle: { marginTop: -6, paddingLeft: 56, pointerEvents: 'none' },
   edit: { position: 'absolute', inset: 0, borderRadius: RADIUS.field },
 });

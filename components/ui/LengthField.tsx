@@ -35,7 +35,11 @@ export function LengthField<Values extends FieldValues>({
   const { field, fieldState } = useController({ control, name });
   const text: LengthText = field.value;
   const parts = units === 'metric' ? (['cm'] as const) : (['feet', 'inches'] as const);
-  const symbols = { cm: 'cm', feet: t('common.unit.ft'), inches: t('common.unit.in') };
+  const symbols = {
+    cm: 'cm',
+    feet: t('common.unit.ft'),
+    inches: `${FRACTIONS[text.eighths]} ${t('common.unit.in')}`.trim(),
+  };
   return (
     <Field label={label} error={fieldState.error?.message}>
       <View style={layout.row}>

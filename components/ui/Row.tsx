@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
+import { Text, useTextScale } from './Text';
 import { layout, RADIUS, type ColorName } from './theme';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -19,11 +19,14 @@ export interface RowProps extends Omit<TouchableProps, 'label'> {
 
 /** One line of a list or a menu. Without `onPress` it is only read. */
 export function Row({ title, detail, isEditable, icon, color, leading, trailing, style, ...rest }: RowProps) {
+  // Very large text gets the full width, with the pictures on lines of their own.
+  const isStacked = useTextScale() > 2.2;
+  const row = [styles.row, isStacked && styles.stacked];
   const content = (
     <>
       {leading}
       {icon && <Icon name={icon} color={color} />}
-      <View style={layout.fill}>
+      <View style={isStacked ? styles.fullWidth : layout.fill}>
         <Text variant="strong" color={color}>
           {title}
         </Text>
@@ -40,11 +43,11 @@ export function Row({ title, detail, isEditable, icon, color, leading, trailing,
       {trailing}
     </>
   );
-  if (!rest.onPress) return <View style={[styles.row, style]}>{content}</View>;
+  if (!rest.onPress) return <View style={[row, style]}>{content}</View>;
   return (
     <Touchable
       label={detail ? `${title}, ${detail}` : title}
-      style={[styles.row, rest.disabled && styles.disabled, style]}
+      style={[row, rest.disabled && styles.disabled, style]}
       {...rest}
     >
       {content}
@@ -61,6 +64,8 @@ const styles = StyleSheet.create({
     paddingVertical: 7,
     borderRadius: RADIUS.field,
   },
+  stacked: { flexWrap: 'wrap', justifyContent: 'flex-start', rowGap: 2, paddingVertical: 14 },
+  fullWidth: { width: '100%' },
   editable: { textDecorationLine: 'underline', textDecorationStyle: 'dotted' },
   disabled: { opacity: 0.4 },
 });

@@ -25,7 +25,7 @@ export function Sheet({ title, content = 'menu', actions, onClose, children }: P
   const { t } = useFormat();
   const { titleId, close } = useOverlay();
   const styles = useStyles();
-  const { isWide } = useLayout();
+  const { isWide, isShort } = useLayout();
   const { bottom } = useSafeAreaInsets();
   return (
     <Entrance
@@ -40,6 +40,7 @@ export function Sheet({ title, content = 'menu', actions, onClose, children }: P
           <Text id={titleId} variant="title" heading={2} style={layout.fill}>
             {title}
           </Text>
+          {isShort && actions}
           <IconButton icon="close" label={t('common.close')} onPress={onClose ?? close} />
         </View>
       </MaxTextScale>
@@ -54,7 +55,7 @@ export function Sheet({ title, content = 'menu', actions, onClose, children }: P
           {children}
         </ScrollView>
       )}
-      {actions && (
+      {actions && !isShort && (
         <MaxTextScale value={BAR_TEXT_SCALE}>
           <View style={styles.actions}>{actions}</View>
         </MaxTextScale>

@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
+import { Text as NativeText, PixelRatio, StyleSheet, type TextProps } from 'react-native';
 
 import { useRuntime } from '@/contexts/runtime';
 import { mapValues } from '@/services/collections';
@@ -52,4 +52,9 @@ export function Text({ variant = 'body', color = 'text', heading, style, ...rest
       {...rest}
     />
   );
+}
+
+/** How many times its usual size text has at this place. */
+export function useTextScale(): number {
+  return Math.min(PixelRatio.getFontScale() * (useRuntime().services.textScale ?? 1), use(MaxTextScale));
 }

@@ -102,7 +102,8 @@ export function createCanvas<Preview>(surface: Surface<Preview>, marginPx = FIT_
       if (isIdle()) setState({ camera: inSight(panBy(getState().camera, rightPx, downPx)) });
     },
     fit() {
-      if (isIdle()) setState(fitted(getState().viewport, getState().reservedPx));
+      const { viewport, reservedPx, coveredPx } = getState();
+      if (isIdle()) setState(fitted(viewport, Math.max(reservedPx, coveredPx)));
     },
     reveal(box) {
       if (isIdle()) setState({ camera: reveal(openView(getState()), box, marginPx / 2) });

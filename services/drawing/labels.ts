@@ -1,11 +1,12 @@
 import { inView } from './outlines';
-import { toScreen, visibleBox, type ScreenPoint, type View } from '../canvas/camera';
+import { toScreen, toWorld, visibleBox, type ScreenPoint, type View } from '../canvas/camera';
 import { createCrowd, pillSize, type Extent, type Spot } from '../canvas/crowding';
 import { groupBy } from '../collections';
 import { boxCenter, boxHeight, boxWidth, intersectBoxes } from '../geometry/box';
 import { clamp } from '../geometry/scalar';
 import type { Planting } from '../model/planting';
 import { footprintOf } from '../rules/footprint';
+import { plantingsOn, type Ground } from '../rules/ground';
 
 export interface Label extends Spot {
   readonly id: string;
@@ -16,6 +17,7 @@ interface LabelRequest {
   readonly plantings: readonly Planting[];
   readonly selection: ReadonlySet<string>;
   readonly view: View;
+  readonly ground: Ground;
   readonly fontPx: number;
   /** Handles and symbols, which labels must not cover. */
   readonly taken: readonly Spot[];
@@ -45,6 +47,7 @@ function placesFor(planting: Planting, label: Extent, view: View, mustBeNamed: b
     onRim,
     -onRim,
     half + 0.3 * label.height,
+    ...(isRoomy ? [0] : []),
     ...(mustBeNamed ? outside : []),
   ];
 
@@ -57,7 +60,15 @@ function placesFor(planting: Planting, label: Extent, view: View, mustBeNamed: b
 }
 
 /** Names the selection first, then each kind of plant once, and repeats a name only where there is room. */
-export function placeLabels({ plantings, selection, view, fontPx, taken, textOf }: LabelRequest): Label[] {
+export function placeLabels({
+  plantings,
+  selection,
+  view,
+  ground,
+  fontPx,
+  taken,
+  textOf,
+}: LabelRequest): Label[] {
   const crowd = createCrowd(view.viewport, taken);
   const labels = new Map<string, Label>();
   const widthPx = (planting: Planting) => boxWidth(footprintOf(planting).box) * view.camera.pxPerCm;
@@ -66,7 +77,16 @@ export function placeLabels({ plantings, selection, view, fontPx, taken, textOf 
     if (labels.has(planting.id)) return true;
     const text = textOf(planting);
     const size = pillSize(text, fontPx);
-    const spot = crowd.claim(size, placesFor(planting, size, view, mustBeNamed));
+    const places = placesFor(planting, size, view, mustBeNamed);
+    const misleads = (at: ScreenPoint) =>
+      plantingsOn(ground, toWorld(view.camera, at), planting).some(
+        ({ plantId }) => plantId !== planting.plantId,
+      );
+    const spot =
+      crowd.claim(
+        size,
+        places.filter((at) => !misleads(at)),
+      ) ?? (mustBeNamed ? crowd.claim(size, places) : undefined);
     if (spot) labels.set(planting.id, { id: planting.id, text, ...spot });
     return spot !== undefined;
   }

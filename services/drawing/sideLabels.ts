@@ -1,11 +1,11 @@
-import { toScreen, type View } from '../canvas/camera';
+import { toScreen, toWorld, type ScreenPoint, type View } from '../canvas/camera';
 import { createCrowd, pillSize, type Spot } from '../canvas/crowding';
-import { sortBy } from '../collections';
+import { minBy, sortBy } from '../collections';
 import { rotate } from '../geometry/angle';
 import { add, scale, subtract, unit } from '../geometry/point';
 import { edgesOf, signedArea, type Polygon } from '../geometry/polygon';
 import { clamp } from '../geometry/scalar';
-import { segmentLength } from '../geometry/segment';
+import { distanceToSegment, segmentLength } from '../geometry/segment';
 
 export interface SideLabel extends Spot {
   readonly index: number;
@@ -43,7 +43,7 @@ export function placeSideLabels({ corners, isClosed, view, fontPx, textOf }: Sid
     const size = pillSize(text, fontPx);
     const outward = rotate(unit(subtract(to, from)), toOutside);
     const reach = WALL_GAP_PX + (Math.abs(outward.x) * size.width + Math.abs(outward.y) * size.height) / 2;
-    const places = [1, -1, 2, -2, 3].flatMap((factor) =>
+    const places = [1, 1.2, -1, -1.2, 0, 2].flatMap((factor) =>
       [0.5, 0.32, 0.68].map((share) => {
         const { left, top } = toScreen(camera, add(from, scale(subtract(to, from), share)));
         const wanted = left + outward.x * reach * factor;
@@ -54,7 +54,12 @@ export function placeSideLabels({ corners, isClosed, view, fontPx, textOf }: Sid
         };
       }),
     );
-    const spot = crowd.claim(size, places);
+    const nearestSide = (at: ScreenPoint) =>
+      minBy(sides, (side) => distanceToSegment(toWorld(camera, at), side));
+    const spot = crowd.claim(
+      size,
+      places.filter((at) => nearestSide(at)?.index === index),
+    );
     return spot ? { ...spot, index, text } : [];
   });
   return sortBy(labels, ({ index }) => index);

@@ -108,7 +108,7 @@ export function createFormat(t: TFunction, language: Language, units: Units, loc
     times: (name: string, count: number) => (count === 1 ? name : `${name} × ${amounts().format(count)}`),
     /** The first few, for a line that has little room. */
     list: (names: readonly string[], most = 3) =>
-      names.slice(0, most).join(', ') + (names.length > most ? ` +${names.length - most}` : ''),
+      names.slice(0, most).join(', ') + (names.length > most ? `\u00a0+${names.length - most}` : ''),
   };
 }
 

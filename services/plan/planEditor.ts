@@ -87,16 +87,24 @@ export function createPlanEditor(bed: Bed, services: PlanEditorServices): PlanEd
     const { next, notice } = applyChange(before, change, hold !== undefined && hold === lastHold);
     setState(next);
     if (notice) notify(notice);
-    const bounds = boundsOf(selectedOf(next));
-    const hasLeftView =
-      next.draft !== before.draft && !boxesMeet(bounds, visibleBox(openView(canvas.store.getState())));
-    if (next.selection.size && (change.reveal || hasLeftView)) canvas.reveal(bounds);
+    if (change.reveal && next.selection.size) canvas.reveal(boundsOf(selectedOf(next)));
     if (next.draft === before.draft) return;
+    recoverSelection();
     lastHold = hold;
     void garden.apply(hasChanges(next) ? keepDraft({ id: bed.id, ...changesOf(next) }) : dropDraft(bed.id));
   }
 
+  /** The view otherwise stays still, but a selection is not left wholly off the screen or behind the panel. */
+  function recoverSelection() {
+    const bounds = boundsOf(selectedOf(getState()));
+    if (getState().selection.size && !boxesMeet(bounds, visibleBox(openView(canvas.store.getState()))))
+      canvas.reveal(bounds);
+  }
+
   const subscriptions = [
+    canvas.store.subscribe((now, before) => {
+      if (now.coveredPx > before.coveredPx) recoverSelection();
+    }),
     today.subscribe((day) => setState(tidyState({ ...getState(), today: day }))),
     garden.store.subscribe(({ garden: now }, { garden: before }) => {
       const current = findBed(now, bed.id);

@@ -55,8 +55,13 @@ export function groundWith(ground: Ground, plantings: readonly Planting[]): Grou
 export const occupantsDuring = (ground: Ground, box: Box, span: Span): Occupant[] =>
   ground.within(box).filter(({ planting }) => shareTime(planting, span));
 
+export const plantingsOn = (ground: Ground, point: Point, span: Span): Planting[] =>
+  occupantsDuring(ground, boxAt(point), span)
+    .filter(({ footprint }) => signedDistance(footprint, point) < 0)
+    .map(({ planting }) => planting);
+
 export const isTaken = (ground: Ground, point: Point, span: Span): boolean =>
-  occupantsDuring(ground, boxAt(point), span).some(({ footprint }) => signedDistance(footprint, point) < 0);
+  plantingsOn(ground, point, span).length > 0;
 
 const isFree = (ground: Ground, footprint: Footprint, span: Span): boolean =>
   !occupantsDuring(ground, footprint.box, span).some((other) => overlaps(footprint, other.footprint)) &&

@@ -66,13 +66,8 @@ test('leaving a plan with changes asks, and a killed app reopens on the draft', 
   await page.goto('/');
   await expect(gardener.button('Save')).toBeEnabled();
   await gardener.press('Back', 'Discard');
-  await gardener.press(
-    'Kitchen bed, 2.00 m² · 0 plants',
-    'Place Lettuce',
-    'Place on free soil',
-    'Back',
-    'Save',
-  );
+  await gardener.press('Kitchen bed, 2.00 m² · 0 plants', 'Place Lettuce', 'Place on free soil');
+  await gardener.saveAndLeave();
   await expect(gardener.button('Kitchen bed, 2.00 m² · 1 plant')).toBeVisible();
 });
 

@@ -44,7 +44,7 @@ test.describe(() => {
     await expect(page.getByTestId('symbol-warning')).toBeVisible();
     await gardener.drag([25, 75], [95, 75]);
     await expect(page.getByTestId('symbol-warning')).toBeHidden();
-    await press('Back', 'Save');
+    await gardener.saveAndLeave();
     await gardener.goToTab('Journal');
     await expect(page.getByRole('heading', { level: 2 })).toHaveText([
       'May 15, 2028',
@@ -114,7 +114,7 @@ test.describe(() => {
       await gardener.fingers.tap({ x, y });
     await press('Guardar', 'Colocar Tomate', 'Colocar en un hueco libre', 'Listo', 'Duplicar');
     await gardener.drag([75, 25], [120, 80]);
-    await press('Atrás', 'Guardar');
+    await gardener.saveAndLeave('Atrás', 'Guardar');
     await goToTab('Calendario');
     await expect(gardener.button('Tomate, Sembrar en semillero · Bancal 1')).toBeVisible();
 

@@ -19,7 +19,8 @@ test('leaving with a moved, established planting asks how to take it, and then l
 }) => {
   await gardener.openPlan([single('thyme', 25, 30, 50, { plantedOn: '2027-03-01' })]);
   await gardener.drag([30, 50], [150, 50]);
-  await gardener.press('Back', 'Save', 'Moved in the garden');
+  await gardener.saveAndLeave();
+  await gardener.press('Moved in the garden');
   await gardener.goToTab('Journal');
   await expect(gardener.page.getByRole('button', { name: /^Thyme/ })).toHaveCount(1);
   expect(await gardener.stored('plantings')).toMatchObject([{ center: { x: 30 } }, { center: { x: 150 } }]);

@@ -38,6 +38,7 @@ export const Annotations = memo(function Annotations({ scene, symbols, view }: P
     plantings: scene.plantings,
     selection: idsOf(scene.selected),
     view,
+    ground,
     fontPx: useCanvasFontPx('tiny'),
     taken: [...symbols, ...handles.map((handle) => handleSpot(handle, view.camera))],
     textOf: (planting) => nameOf(format, { catalogue }, [planting]),

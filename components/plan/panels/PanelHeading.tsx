@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { PlantPicture } from '@/components/plants/PlantPicture';
 import { Row, type RowProps } from '@/components/ui/Row';
-import { layout } from '@/components/ui/theme';
 import { useLayout } from '@/hooks/useLayout';
 import type { Plant } from '@/services/model/plant';
 
@@ -18,7 +17,7 @@ export function PanelHeading({
     <View style={styles.heading}>
       <Row
         leading={plant && !isCramped && <PlantPicture plant={plant} size={42} />}
-        style={[layout.fill, styles.row]}
+        style={[styles.row, isCramped && styles.roomyRow]}
         {...row}
       />
       {children}
@@ -27,6 +26,7 @@ export function PanelHeading({
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center' },
-  row: { gap: 10, paddingHorizontal: 4, paddingVertical: 2 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', alignItems: 'center' },
+  roomyRow: { flexBasis: 170 },
+  row: { flexGrow: 1, flexShrink: 1, flexBasis: 120, gap: 10, paddingHorizontal: 4, paddingVertical: 2 },
 });

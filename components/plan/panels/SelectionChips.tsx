@@ -1,12 +1,14 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '@/components/canvas/Badge';
 import { Chip } from '@/components/ui/Chip';
 import { Strip } from '@/components/ui/Strip';
+import { layout } from '@/components/ui/theme';
 import { useFormat } from '@/contexts/format';
 import { usePlanEditor } from '@/contexts/planEditor';
 import { useHarvestSelection } from '@/hooks/useHarvestSelection';
+import { useLayout } from '@/hooks/useLayout';
 import { usePlan } from '@/hooks/usePlan';
 import type { PairingKind } from '@/services/model/pairing';
 import { selectionAdviceOf } from '@/services/plan/advice';
@@ -36,7 +38,7 @@ function WarningChip() {
   return (
     <Chip
       label={t('plan.advice.warning')}
-      text={t('plan.advice.cropRotation')}
+      text=""
       leading={<Badge kind="warning" size={20} />}
       onPress={() => run(explainSelection)}
     />
@@ -62,14 +64,17 @@ function SavedChips() {
 }
 
 export const SelectionChips = memo(function SelectionChips() {
+  const { isShort, height } = useLayout();
+  const hasRoomToWrap = isShort && height >= 380;
+  const Line = hasRoomToWrap ? View : Strip;
   return (
-    <Strip style={styles.chips}>
+    <Line style={[styles.chips, hasRoomToWrap && layout.wrap]}>
       <SavedChips />
       <WarningChip />
       <NeighbourChip kind="bad" />
       <NeighbourChip kind="good" />
-    </Strip>
+    </Line>
   );
 });
 
-const styles = StyleSheet.create({ chips: { gap: 8, paddingHorizontal: 4 } });
+const styles = StyleSheet.create({ chips: { columnGap: 8, paddingHorizontal: 4 } });

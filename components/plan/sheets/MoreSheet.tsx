@@ -11,7 +11,7 @@ import { closeSheet, openSheet } from '@/services/plan/commands/modes';
 import { removeSelection } from '@/services/plan/commands/remove';
 import { straighten } from '@/services/plan/commands/reshape';
 import { selectAlike } from '@/services/plan/commands/select';
-import { isSelectionOnePlant, isSelectionSaved } from '@/services/plan/selectors';
+import { isSelectionOnePlant, isSelectionSaved, misfitsOf } from '@/services/plan/selectors';
 import { spanAround } from '@/services/rules/span';
 
 export function MoreSheet() {
@@ -19,7 +19,7 @@ export function MoreSheet() {
   const { run, copy } = usePlanEditor();
   const { name, plant, selected, hasOnlyAreas } = useSelection();
   const isOnePlant = usePlan(isSelectionOnePlant);
-  const isSaved = usePlan(isSelectionSaved);
+  const areOnPanel = usePlan((state) => isSelectionSaved(state) && !misfitsOf(state).length);
   const harvest = useHarvestSelection();
   function showPlant() {
     run(closeSheet);
@@ -33,10 +33,10 @@ export function MoreSheet() {
         detail={span(spanAround(selected))}
         onPress={() => run(openSheet({ name: 'dates' }))}
       />
-      {!isSaved && isOnePlant && (
+      {!areOnPanel && isOnePlant && (
         <Row icon="basket-outline" title={t('plants.task.harvest')} onPress={harvest} />
       )}
-      {!isSaved && (
+      {!areOnPanel && (
         <Row
           icon="flag-checkered"
           title={t('dates.finish.title')}

@@ -53,6 +53,11 @@ export async function gardenerOn(page) {
     async press(...names) {
       for (const name of names) await gardener.button(name).tap();
     },
+    /** Leaves the plan, and answers its question with a button that the plan has too. */
+    async saveAndLeave(back = 'Back', save = 'Save') {
+      await gardener.press(back);
+      await gardener.dialog().getByRole('button', { name: save }).tap();
+    },
     choose: (name) => named('radio', name).tap(),
     goToTab: (name) => named('tab', name).tap(),
     type: (name, text) => gardener.field(name).fill(text),
