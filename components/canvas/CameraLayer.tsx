@@ -1,17 +1,17 @@
-import type { PropsWithChildren } from 'react';
+import { useCallback, type PropsWithChildren } from 'react';
 import { Platform, View, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { layout } from '@/components/ui/theme';
 import type { CameraOf } from '@/hooks/useDrawnView';
-import { useFollowed } from '@/hooks/useFollowed';
 import type { Camera } from '@/services/canvas/camera';
-import type { Canvas } from '@/services/canvas/canvas';
+import type { Canvas, CanvasState } from '@/services/canvas/canvas';
 
-/** In a browser, `willChange` keeps a layer as a finished picture, so that moving it or its neighbours paints nothing. */
+import { Follower } from './Follower';
+
+/** In a browser, such a layer is a finished picture: moving or changing it lays out and paints nothing else. */
 export const OWN_LAYER: ViewStyle = {
   transformOrigin: 'top left',
-  ...Platform.select({ web: { willChange: 'transform' } }),
+  ...Platform.select({ web: { willChange: 'transform', contain: 'layout size' } }),
 };
 
 interface Props<Preview> extends PropsWithChildren {
@@ -27,18 +27,20 @@ interface Props<Preview> extends PropsWithChildren {
  * so a redraw never shows a frame in the wrong place.
  */
 export function CameraLayer<Preview>({ canvas, cameraOf, drawn, children }: Props<Preview>) {
-  const live = useFollowed(canvas.store, cameraOf);
-  const applyLive = useAnimatedStyle(() => {
-    const { left, top, pxPerCm } = live.get();
-    return { transform: [{ translateX: left }, { translateY: top }, { scale: pxPerCm }] };
-  });
+  const placingOf = useCallback(
+    (state: CanvasState<Preview>) => {
+      const { left, top, pxPerCm } = cameraOf(state);
+      return { left, top, scaleX: pxPerCm, scaleY: pxPerCm };
+    },
+    [cameraOf],
+  );
   const undoDrawn = {
     transform: [{ scale: 1 / drawn.pxPerCm }, { translateX: -drawn.left }, { translateY: -drawn.top }],
   };
 
   return (
-    <Animated.View style={[layout.veil, OWN_LAYER, applyLive]}>
+    <Follower store={canvas.store} placingOf={placingOf} style={[layout.veil, OWN_LAYER]}>
       <View style={[layout.veil, OWN_LAYER, undoDrawn]}>{children}</View>
-    </Animated.View>
+    </Follower>
   );
 }

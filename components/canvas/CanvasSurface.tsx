@@ -1,12 +1,12 @@
-import { useRef, type PropsWithChildren } from 'react';
+import type { PropsWithChildren } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
 
 import { layout } from '@/components/ui/theme';
 import { useGestureLifecycle } from '@/hooks/useGestureLifecycle';
-import { usePointers } from '@/hooks/usePointers';
 import type { Canvas } from '@/services/canvas/canvas';
+
+import { TouchArea } from './TouchArea';
 
 interface Props extends PropsWithChildren {
   readonly canvas: Canvas<unknown>;
@@ -16,8 +16,6 @@ interface Props extends PropsWithChildren {
 
 /** Takes every touch itself. What is drawn on it takes none, since hits are found in the bed's own geometry. */
 export function CanvasSurface({ canvas, label, reservedPx, children }: Props) {
-  const view = useRef<View>(null);
-  const gesture = usePointers(canvas, view);
   const isLaidOut = useStore(canvas.store, ({ viewport }) => viewport.width > 0);
   useGestureLifecycle(canvas);
 
@@ -31,15 +29,19 @@ export function CanvasSurface({ canvas, label, reservedPx, children }: Props) {
   }
 
   return (
-    <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={styles.surface} onLayout={measure}>
-        <View ref={view} accessible role="img" aria-label={label} testID="canvas" style={layout.fill}>
-          <View aria-hidden style={layout.veil}>
-            {isLaidOut && children}
-          </View>
-        </View>
+    <TouchArea
+      canvas={canvas}
+      accessible
+      role="img"
+      aria-label={label}
+      testID="canvas"
+      style={styles.surface}
+      onLayout={measure}
+    >
+      <View aria-hidden style={layout.veil}>
+        {isLaidOut && children}
       </View>
-    </GestureDetector>
+    </TouchArea>
   );
 }
 

@@ -9,6 +9,12 @@ export interface ScreenPoint {
   readonly top: number;
 }
 
+/** Where a view's top left corner goes, and how far the view is stretched from there. */
+export interface Placing extends ScreenPoint {
+  readonly scaleX?: number;
+  readonly scaleY?: number;
+}
+
 export interface Viewport {
   readonly width: number;
   readonly height: number;

@@ -1,4 +1,4 @@
-import { screenDistance, toScreen, type ScreenPoint, type View } from '../canvas/camera';
+import { screenDistance, toScreen, type Placing, type ScreenPoint, type View } from '../canvas/camera';
 import { previewOf, type CanvasState } from '../canvas/canvas';
 import { midpoint } from '../geometry/point';
 import { clamp } from '../geometry/scalar';
@@ -82,16 +82,18 @@ export const readoutPlace = (state: CanvasState<Preview>, index: number): Screen
 const clearanceOf = (preview: Preview | null, index: number) =>
   preview?.kind === 'move' ? preview.clearances[index] : undefined;
 
-/** The thin rectangle that shows a distance. */
-export function tapeLine(state: CanvasState<Preview>, index: number) {
+/** The side of the square that is stretched into the line that shows a distance. */
+export const TAPE_PX = 100;
+
+export function tapePlacing(state: CanvasState<Preview>, index: number): Placing {
   const clearance = clearanceOf(previewOf(state), index);
   const from = clearance ? toScreen(state.camera, clearance.from) : OUT_OF_SIGHT;
   const to = clearance ? toScreen(state.camera, clearance.to) : OUT_OF_SIGHT;
   return {
     left: Math.min(from.left, to.left) - LINE_PX / 2,
     top: Math.min(from.top, to.top) - LINE_PX / 2,
-    width: Math.abs(to.left - from.left) + LINE_PX,
-    height: Math.abs(to.top - from.top) + LINE_PX,
+    scaleX: (Math.abs(to.left - from.left) + LINE_PX) / TAPE_PX,
+    scaleY: (Math.abs(to.top - from.top) + LINE_PX) / TAPE_PX,
   };
 }
 

@@ -9,7 +9,7 @@ export interface Guide extends Segment {
 
 /** Offsets that a dragged selection is drawn to. */
 export interface Magnet {
-  /** Stays the same while the selection slides along it, so that it ticks only once. */
+  /** Magnets of one obstacle share it, since touching that twice is still one contact. */
   readonly id: string;
   readonly curve: Curve;
   guidesAt(offset: Point): Guide[];

@@ -46,11 +46,11 @@ export type Preview = MovePreview | ReshapePreview | BoxPreview;
 export const liftedOf = (preview: Preview | null): MovePreview | ReshapePreview | null =>
   preview?.kind === 'box' ? null : preview;
 
-/** Whether a drag has met a new magnet, or a turn or resize has gone a step further. */
+/** Whether a drag is held by one more magnet, or a turn or resize has gone a step further. */
 export function hasJustSnapped(before: Preview | null, now: Preview | null): boolean {
   if (!before || !now || before === now || now.kind === 'box') return false;
   if (before.kind !== 'move' || now.kind !== 'move') return true;
-  return now.magnets.some(({ id }) => !before.magnets.some((old) => old.id === id));
+  return now.magnets.length > before.magnets.length;
 }
 
 /** Whether a drag has gone from fitting to not fitting, or back. */

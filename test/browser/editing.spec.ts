@@ -50,6 +50,17 @@ for (const [name, interrupt] of Object.entries(INTERRUPTIONS)) {
   });
 }
 
+test('Duplicate pressed during a drag is ignored, and the drag ends normally', async ({ gardener }) => {
+  await gardener.openPlan([lettuce(50, 50)]);
+  await gardener.tapAt(50, 50);
+  const onButton = { ...(await centerOf(gardener.button('Duplicate'))), id: 1 };
+  await gardener.hold([50, 50], [140, 50]);
+  await gardener.fingers.down(await gardener.at(140, 50), onButton);
+  await gardener.fingers.up(onButton);
+  await gardener.fingers.up();
+  expect(centers(await gardener.save())).toEqual([[140, 50]]);
+});
+
 test('a pinch zooms and places nothing, and Fit to screen comes back', async ({ gardener, page }) => {
   await gardener.openPlan([lettuce(80, 50)]);
   await gardener.arm('Basil');

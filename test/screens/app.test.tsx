@@ -1,5 +1,6 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { AppState } from 'react-native';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { Providers } from '@/components/shell/Providers';
 
@@ -72,21 +73,27 @@ test('draft, selection and undo outlive the rebuilding of every component', asyn
   expect(screen.getByLabelText('Undo')).toBeEnabled();
 });
 
-test('a drag is put back when the app leaves the screen', async () => {
-  const app = await open('/beds/bed', { plantings: [lettuce(100, 50)] });
+test('a drag is put back when the app leaves the screen, and the next one lands', async () => {
+  await open('/beds/bed', { plantings: [lettuce(100, 50)] });
   layOutCanvas();
-  const { canvas } = app.planEditors.find('bed');
-  const touch = (type, left) =>
-    act(async () => canvas.pointer({ type, finger: { id: 0, at: { left, top: 262 } } }));
-  await touch('down', 195);
-  await touch('move', 260);
+
+  const touch = (type, x) =>
+    act(async () =>
+      getByGestureTestId('canvas').handlers[`onTouches${type}`]({ changedTouches: [{ id: 0, x, y: 262 }] }),
+    );
+  await touch('Down', 195);
+  await touch('Move', 260);
   expect(screen.getAllByTestId('readout', { hidden: true })).toHaveLength(2);
 
   await act(async () =>
     AppState.addEventListener.mock.calls.forEach(([, listener]) => listener('background')),
   );
-  await touch('up', 260);
+  await touch('Up', 260);
   expect(screen.getByLabelText('Undo')).toBeDisabled();
+
+  for (const [type, x] of Object.entries({ Down: 195, Move: 260, Up: 260 })) await touch(type, x);
+  expect(screen.getByLabelText('Undo')).toBeEnabled();
+  expect(getByGestureTestId('canvas').config.runOnJS).toBe(true);
 });
 
 test('a failed write shows a toast and a lasting notice, keeps the edit, and is retried', async () => {

@@ -18,8 +18,8 @@ const isNews = (before: Sample, now: Sample) =>
   [hasJustSnapped, hasChangedFit].some((test) => test(previewOf(before), previewOf(now)));
 
 /**
- * What follows the finger is moved by shared values. Hatching, guides and figures render from these samples,
- * which reach them by context so that the animated views around them do not render too.
+ * What follows the finger is moved by `Follower`s. Hatching, guides and figures render from these samples,
+ * which reach them by context so that the layers around them do not render too.
  */
 export function DragSample({ children }: PropsWithChildren) {
   return (

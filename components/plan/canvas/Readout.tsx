@@ -1,39 +1,17 @@
-import { memo, useCallback } from 'react';
+import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { OWN_LAYER } from '@/components/canvas/CameraLayer';
+import { Follower } from '@/components/canvas/Follower';
 import { Pill, placedAt } from '@/components/canvas/Pill';
 import { useFormat } from '@/contexts/format';
 import { usePlanEditor } from '@/contexts/planEditor';
-import { useFollowed } from '@/hooks/useFollowed';
 import { previewOf, type CanvasState } from '@/services/canvas/canvas';
 import { PLAN_COLORS } from '@/services/drawing/ink';
-import { readoutPlace, readoutText, tapeLine } from '@/services/drawing/readouts';
+import { readoutPlace, readoutText, TAPE_PX, tapePlacing } from '@/services/drawing/readouts';
 import type { Preview } from '@/services/plan/preview';
 
 import { useDragSample } from './DragSample';
-
-const TAPE_PX = 100;
-
-const Tape = memo(function Tape({ index }: { readonly index: number }) {
-  const line = useFollowed(
-    usePlanEditor().canvas.store,
-    useCallback((state: CanvasState<Preview>) => tapeLine(state, index), [index]),
-  );
-  const stretched = useAnimatedStyle(() => {
-    const { left, top, width, height } = line.get();
-    return {
-      transform: [
-        { translateX: left },
-        { translateY: top },
-        { scaleX: width / TAPE_PX },
-        { scaleY: height / TAPE_PX },
-      ],
-    };
-  });
-  return <Animated.View style={[styles.tape, stretched]} />;
-});
 
 function Figure({ index }: { readonly index: number }) {
   const text = readoutText(previewOf(useDragSample()), index, useFormat());
@@ -43,23 +21,19 @@ function Figure({ index }: { readonly index: number }) {
 }
 
 /** One of the two figures that a drag can show, with the line that it measures. */
-export const Readout = memo(function Readout({ index }: { readonly index: number }) {
-  const place = useFollowed(
-    usePlanEditor().canvas.store,
-    useCallback((state: CanvasState<Preview>) => readoutPlace(state, index), [index]),
-  );
-  const placed = useAnimatedStyle(() => ({
-    transform: [{ translateX: place.get().left }, { translateY: place.get().top }],
-  }));
+export function Readout({ index }: { readonly index: number }) {
+  const { store } = usePlanEditor().canvas;
+  const tapeOf = useCallback((state: CanvasState<Preview>) => tapePlacing(state, index), [index]);
+  const placeOf = useCallback((state: CanvasState<Preview>) => readoutPlace(state, index), [index]);
   return (
     <>
-      <Tape index={index} />
-      <Animated.View style={[styles.figure, placed]}>
+      <Follower store={store} placingOf={tapeOf} style={styles.tape} />
+      <Follower store={store} placingOf={placeOf} style={styles.figure}>
         <Figure index={index} />
-      </Animated.View>
+      </Follower>
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   tape: {

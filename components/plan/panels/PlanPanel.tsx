@@ -1,3 +1,5 @@
+import { useDeferredValue } from 'react';
+
 import { Banner } from '@/components/ui/Banner';
 import { useFormat } from '@/contexts/format';
 import { usePlanEditor } from '@/contexts/planEditor';
@@ -29,10 +31,12 @@ function MisfitBanner() {
 function ToolPanel() {
   const tool = usePlan((state) => state.tool);
   const hasSelection = usePlan(({ selection }) => selection.size > 0);
+  // The selection shows on the canvas first, and its panel a moment later.
+  const isPanelDue = useDeferredValue(hasSelection);
   if (tool.name === 'place') return <PlacePanel plantId={tool.plantId} />;
   if (tool.name === 'repeat') return <RepeatPanel options={tool.options} />;
   if (tool.name === 'nudge') return <NudgePanel />;
-  if (hasSelection) return <SelectionPanel />;
+  if (hasSelection && isPanelDue) return <SelectionPanel />;
   return tool.name === 'multiSelect' ? <GatherPanel /> : <AddPanel />;
 }
 
