@@ -8,7 +8,8 @@ export function usePageTitle(title: string): void {
   useFocusEffect(
     useCallback(() => {
       document.title = `${title} · Hortelo`;
-      document.documentElement.lang = language;
+      // Setting it restyles the whole page, even to the same value.
+      if (document.documentElement.lang !== language) document.documentElement.lang = language;
     }, [title, language]),
   );
 }

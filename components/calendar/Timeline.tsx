@@ -50,7 +50,8 @@ export function Timeline({ calendar }: { readonly calendar: Calendar }) {
   return (
     <FlatList
       data={plants}
-      initialNumToRender={5}
+      initialNumToRender={3}
+      updateCellsBatchingPeriod={16}
       maxToRenderPerBatch={2}
       windowSize={5}
       contentContainerStyle={[usePageStyle(), layout.stack]}

@@ -67,8 +67,9 @@ export function SuggestionList({ search: { query, filters, clear }, bedPlants, h
           onChoose={onChoose}
         />
       )}
+      // A new list for each search starts at its top, and renders only its first rows at once.
       key={query}
-      initialNumToRender={5}
+      initialNumToRender={4}
       contentContainerStyle={styles.list}
       ListHeaderComponent={header}
       ListEmptyComponent={

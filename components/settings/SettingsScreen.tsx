@@ -1,4 +1,5 @@
 import { Header } from '@/components/ui/Header';
+import { Later } from '@/components/ui/Later';
 import { Page, Screen } from '@/components/ui/Screen';
 import { useFormat } from '@/contexts/format';
 import { useRuntime } from '@/contexts/runtime';
@@ -16,7 +17,9 @@ export function SettingsScreen() {
       <Page>
         {purchase && <PurchaseCard purchase={purchase} />}
         <SettingsFields />
-        <AboutCard />
+        <Later>
+          <AboutCard />
+        </Later>
       </Page>
     </Screen>
   );

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { PlantPicture } from '@/components/plants/PlantPicture';
 import { Button } from '@/components/ui/Button';
+import { Later } from '@/components/ui/Later';
 import { Strip } from '@/components/ui/Strip';
 import { Text } from '@/components/ui/Text';
 import { RADIUS } from '@/components/ui/theme';
@@ -36,20 +37,30 @@ const Shortcut = memo(function Shortcut({ plant }: { readonly plant: Plant }) {
   );
 });
 
-export function AddPanel() {
-  const { t } = useFormat();
-  const { run } = usePlanEditor();
+function Shortcuts() {
   const catalogue = useCatalogue();
   const calendar = useCalendar();
   const bedPlants = usePlan(bedPlantsOf);
   const plants = useMemo(() => shortlist(catalogue, bedPlants, calendar), [catalogue, bedPlants, calendar]);
   return (
+    <Strip>
+      {plants.map((plant) => (
+        <Shortcut key={plant.id} plant={plant} />
+      ))}
+    </Strip>
+  );
+}
+
+export function AddPanel() {
+  const { t } = useFormat();
+  const { run } = usePlanEditor();
+  return (
     <View style={styles.panel}>
-      <Strip>
-        {plants.map((plant) => (
-          <Shortcut key={plant.id} plant={plant} />
-        ))}
-      </Strip>
+      <View style={styles.shortcuts}>
+        <Later>
+          <Shortcuts />
+        </Later>
+      </View>
       <Button icon="plus" label={t('plan.add')} onPress={() => run(openSheet({ name: 'picker' }))} />
     </View>
   );
@@ -57,6 +68,7 @@ export function AddPanel() {
 
 const styles = StyleSheet.create({
   panel: { gap: 10, paddingHorizontal: 4, paddingBottom: 4 },
+  shortcuts: { minHeight: 64 },
   shortcut: {
     alignItems: 'center',
     gap: 3,
