@@ -6,8 +6,10 @@ export function useBrowserBack(isHeld: boolean, onHeld: () => void): void {
   useFocusEffect(
     useCallback(() => {
       function hold(event: NavigateEvent) {
-        if (!isHeld || event.navigationType !== 'traverse' || !event.userInitiated || !event.cancelable)
-          return;
+        const isBack =
+          event.navigationType === 'traverse' &&
+          event.destination.index < (window.navigation.currentEntry?.index ?? 0);
+        if (!isHeld || !isBack || !event.userInitiated || !event.cancelable) return;
         event.preventDefault();
         onHeld();
       }

@@ -11,6 +11,7 @@ import { useFormat } from '@/contexts/format';
 import { useBedPlantings, useGarden } from '@/hooks/useGarden';
 import { useIdealToday } from '@/hooks/useIdealToday';
 import { useToday } from '@/hooks/useToday';
+import { findDraft } from '@/services/garden/plans';
 import { polygonArea } from '@/services/geometry/polygon';
 import type { Bed } from '@/services/model/bed';
 import { totalCount } from '@/services/rules/count';
@@ -34,7 +35,7 @@ export const BedCard = memo(function BedCard({ bed, width, onMenu }: Props) {
     () => plantings.filter((planting) => !isFinishedBy(planting, today)),
     [plantings, today],
   );
-  const hasDraft = useGarden(({ drafts }) => drafts.some(({ id }) => id === bed.id));
+  const hasDraft = useGarden((garden) => !!findDraft(garden, bed.id));
 
   const summary = `${area(polygonArea(bed.vertices))} · ${t('common.plants', { count: totalCount(current) })}`;
   const sowCount = countToSow(useIdealToday(), bed.id);

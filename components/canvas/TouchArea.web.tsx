@@ -41,6 +41,8 @@ function listen(element: HTMLElement, canvas: Canvas<unknown>, signal: AbortSign
   take('pointerdown', (event) => {
     if (event.button !== 0) return;
     origin = element.getBoundingClientRect();
+    // A field would keep the keys, Escape among them, for itself.
+    if (document.activeElement instanceof HTMLInputElement) document.activeElement.blur();
     element.setPointerCapture(event.pointerId);
     report('down')(event);
   });

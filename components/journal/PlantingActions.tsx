@@ -47,7 +47,7 @@ export function PlantingActions({ bedId, group, harvestCount }: Props) {
   }
   function remove() {
     setOpen(null);
-    router.dismissTo('/journal');
+
     void changeGarden(removePlantings(recordIdsOf(group, all)));
   }
 

@@ -1,4 +1,5 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 
 import { NotFoundScreen } from '@/components/shell/NotFoundScreen';
@@ -94,5 +95,14 @@ function Plantings({
 export function PlantingScreen() {
   const { id, event } = useLocalSearchParams<{ id: string; event?: JournalLine['type'] }>();
   const planting = usePlanting(id);
+  // Deleting it, here or on the plan that was opened from here, leads back to the journal.
+  const [wasThere] = useState(!!planting);
+  const isDeleted = wasThere && !planting;
+  useFocusEffect(
+    useCallback(() => {
+      if (isDeleted) router.dismissTo('/journal');
+    }, [isDeleted]),
+  );
+  if (isDeleted) return null;
   return planting ? <Plantings planting={planting} event={event} /> : <NotFoundScreen />;
 }

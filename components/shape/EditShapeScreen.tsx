@@ -11,7 +11,7 @@ import { usePlan } from '@/hooks/usePlan';
 import { useLiveOutline, useShapeSession } from '@/hooks/useShape';
 import { renameBed, reshapeBed } from '@/services/garden/beds';
 import { together } from '@/services/garden/together';
-import type { Outline } from '@/services/model/bed';
+import { sameOutline, type Outline } from '@/services/model/bed';
 import { setOutline } from '@/services/plan/commands/reshape';
 import { leftOutBy } from '@/services/rules/fit';
 import { isFinishedBy } from '@/services/rules/span';
@@ -30,16 +30,22 @@ function EditShape() {
     [draft, today],
   );
 
+  // Only what was edited here is written, since another tab may have changed the rest meanwhile.
+  const start = editor.store.getInitialState();
+  const renaming = (name: string) => (name === start.name ? null : renameBed(bed.id, name));
+
   function takeToPlan(name: string, outline: Outline) {
-    if (name !== bed.name) changeGarden(renameBed(bed.id, name));
+    changeGarden(together(renaming(name)));
     plan.run(setOutline(outline));
     return () => router.dismissTo(`/beds/${bed.id}`);
   }
 
-  function save(name: string, outline: Outline) {
-    // If the outline fits only the plan's unsaved draft, the two can only be saved together.
-    if (leftOutBy(outline.vertices, saved.plantings, today).length) return takeToPlan(name, outline);
-    changeGarden(together(renameBed(bed.id, name), reshapeBed(bed.id, outline, today)));
+  function save(name: string, edited: Outline) {
+    const outline = sameOutline(edited, start.outline) ? draft.outline : edited;
+    // An outline that does not hold both the saved plan and its draft can only be saved together with the draft.
+    if (leftOutBy(outline.vertices, [...saved.plantings, ...plantings], today).length)
+      return takeToPlan(name, outline);
+    changeGarden(together(renaming(name), reshapeBed(bed.id, outline, today)));
     plan.run(setOutline(outline));
     return goBack;
   }

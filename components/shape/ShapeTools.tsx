@@ -10,7 +10,7 @@ import { useFormat } from '@/contexts/format';
 import { useShapeEditor } from '@/contexts/shapeEditor';
 import { useShape } from '@/hooks/useShape';
 import { SHAPE_TYPES } from '@/services/model/bed';
-import { chooseShape, redo, undo } from '@/services/outline/shapeState';
+import { chooseShape, redo, selectSide, undo } from '@/services/outline/shapeState';
 
 export const TemplateChoice = memo(function TemplateChoice({
   keepsCorners,
@@ -29,7 +29,9 @@ export const TemplateChoice = memo(function TemplateChoice({
           options={SHAPE_TYPES}
           value={shapeType}
           textOf={(type) => t(`shape.type.${type}`)}
-          onChange={(type) => run(chooseShape(type, units, keepsCorners))}
+          onChange={(type) =>
+            [selectSide(null), chooseShape(type, units, keepsCorners)].forEach((command) => run(command))
+          }
         />
       </Strip>
     </MaxTextScale>

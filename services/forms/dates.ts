@@ -17,6 +17,9 @@ export function datesProblem(
   const backwards = redated.find(
     ({ plantedOn, finishedOn }) => finishedOn !== null && finishedOn < plantedOn,
   );
+  const moveDay =
+    backwards && (backwards.movedFromId ? backwards.plantedOn : movesIn(bed).nextOf(backwards)?.plantedOn);
+  if (moveDay) return t('dates.moveOutside', { day: day(moveDay) });
   if (backwards) return t('dates.endsEarly', { day: day(backwards.plantedOn) });
 
   const { recordsOf, lifeOf } = movesIn(upsert(bed, redated));

@@ -88,7 +88,10 @@ export function createShapeEditor(name: string, outline: Outline, units: () => U
     {
       content: () => contentOf(getState()),
       tap: (press) => run(commandForTap(getState(), press, FINE_STEP_CM[units()])),
-      grab: (press) => cornerDrag(getState(), press, FINE_STEP_CM[units()]),
+      grab(press) {
+        setState(selectSide(null));
+        return cornerDrag(getState(), press, FINE_STEP_CM[units()]);
+      },
       drop: (dragged) => setState((state) => ({ ...reshapeTo(dragged)(state), ...NO_SIDE })),
     },
     MARGIN_PX,

@@ -22,7 +22,7 @@ const CLEARLY_LOOSER = 1.2;
 
 /**
  * How far a group as a whole is turned. Its areas decide, and if they disagree it has no angle. Round plants' pictures
- * may have been turned one by one, so a group of those takes the angle at which the tightest box goes around it.
+ * may have been turned one by one, so where they differ, or the group plainly lies level, its tightest box decides.
  */
 export const angleOf = perObject((group: readonly Planting[]): number | null => {
   const areas = group.filter(({ shape }) => shape === 'polygon');
@@ -32,7 +32,8 @@ export const angleOf = perObject((group: readonly Planting[]): number | null => 
   const boxArea = (degrees: number) =>
     Math.round(breadthAlong(group, direction(degrees)) * breadthAlong(group, direction(degrees + 90)));
   const tightest = minBy(TILTS, boxArea) ?? 0;
-  return others.length || boxArea(angle) > CLEARLY_LOOSER * boxArea(tightest) ? tightest : angle;
+  const liesLevel = tightest === 0 && boxArea(angle) > CLEARLY_LOOSER * boxArea(0);
+  return others.length || liesLevel ? tightest : angle;
 });
 
 export const isRound = (group: readonly Planting[]): boolean =>

@@ -6,7 +6,7 @@ import { visibleBox } from '../canvas/camera';
 import { createCanvas, openView, previewOf, type Canvas } from '../canvas/canvas';
 import { findBed } from '../garden/beds';
 import type { GardenStore } from '../garden/gardenStore';
-import { dropDraft, keepDraft, savePlan } from '../garden/plans';
+import { dropDraft, findDraft, keepDraft, savePlan } from '../garden/plans';
 import { boxAround, boxesMeet } from '../geometry/box';
 import type { Day } from '../measures/day';
 import type { Bed } from '../model/bed';
@@ -46,7 +46,7 @@ export interface PlanEditor {
 function openingState(bed: Bed, { garden, today, newId }: PlanEditorServices): PlanState {
   const stored = garden.store.getState().garden;
   const saved = savedPlanOf(stored, bed);
-  const kept = stored.drafts.find(({ id }) => id === bed.id);
+  const kept = findDraft(stored, bed.id);
   return {
     ...surroundingsOf(stored, bed, today.getState()),
     newId,
@@ -91,7 +91,12 @@ export function createPlanEditor(bed: Bed, services: PlanEditorServices): PlanEd
     if (next.draft === before.draft) return;
     recoverSelection();
     lastHold = hold;
-    void garden.apply(hasChanges(next) ? keepDraft({ id: bed.id, ...changesOf(next) }) : dropDraft(bed.id));
+    storeDraft();
+  }
+
+  function storeDraft() {
+    const state = getState();
+    void garden.apply(hasChanges(state) ? keepDraft({ id: bed.id, ...changesOf(state) }) : dropDraft(bed.id));
   }
 
   /** The view otherwise stays still, but a selection is not left wholly off the screen or behind the panel. */
@@ -112,6 +117,8 @@ export function createPlanEditor(bed: Bed, services: PlanEditorServices): PlanEd
       const isPlanSame = now.plantings === before.plantings && now.beds === before.beds;
       const state = isPlanSame ? getState() : rebase(getState(), savedPlanOf(now, current));
       setState(tidyState({ ...state, ...surroundingsOf(now, current, state.today) }));
+      // A bed has one stored draft, which another tab drops when it saves or discards its own.
+      if (findDraft(before, bed.id) && !findDraft(now, bed.id) && hasChanges(getState())) storeDraft();
     }),
     store.subscribe((now, before) => {
       if (!shallow(boxAround(shownOutlineOf(now)), boxAround(shownOutlineOf(before)))) canvas.fit();

@@ -12,8 +12,12 @@ const SETTLING_DAYS = 14;
 
 /** Tells, from the saved plan, which edits may be moves in the garden and not corrections. */
 export const relocationsFrom = memoizeOne((saved: Draft, today: Day) => {
-  const isStanding = (planting: Planting) => planting.plantedOn < today && holdsGroundOn(planting, today);
-  const standing = byId(saved.plantings.filter(isStanding));
+  // The draft may finish a planting today, and have moved it as well.
+  const isStanding = ({ plantedOn, finishedOn }: Planting) =>
+    plantedOn < today && (finishedOn ?? today) >= today;
+  const standing = byId(
+    saved.plantings.filter((planting) => isStanding(planting) && holdsGroundOn(planting, today)),
+  );
   const settledBefore = addDays(today, -SETTLING_DAYS);
 
   const savedOf = (planting: Planting) => (isStanding(planting) ? standing.get(planting.id) : undefined);

@@ -41,15 +41,17 @@ export function rebase(state: PlanState, saved: Draft): PlanState {
       (own[end] === before.get(own.id)?.[end] ? (now.get(own.id) ?? own) : own)[end];
     return { ...own, plantedOn: pick('plantedOn'), finishedOn: pick('finishedOn') };
   };
-  const wasMovedElsewhere = (own: Planting) =>
-    movesIn(saved.plantings).nextOf(own) && !movesIn(state.saved.plantings).nextOf(own);
+  // An edit of a record that was deleted elsewhere, or left behind by a move, has nothing to apply to.
+  const isOvertaken = (own: Planting) =>
+    (before.has(own.id) && !now.has(own.id)) ||
+    (movesIn(saved.plantings).nextOf(own) && !movesIn(state.saved.plantings).nextOf(own));
   const carryOver = (snapshot: Snapshot) => {
     const own = changesBetween(state.saved, snapshot.draft);
     return {
       ...snapshot,
       draft: withChanges(saved, {
         ...own,
-        changed: own.changed.filter((each) => !wasMovedElsewhere(each)).map(withTheirDates),
+        changed: own.changed.filter((each) => !isOvertaken(each)).map(withTheirDates),
       }),
     };
   };

@@ -18,7 +18,11 @@ export function redate(
 }
 
 /** Those that finishing on a day applies to: not what has ended by then, nor, unless that leaves none, what starts later. */
-export function toFinishOn(day: Day, plantings: readonly Planting[]): readonly Planting[] {
-  const started = plantings.filter(({ plantedOn }) => plantedOn <= day);
+export function toFinishOn(
+  day: Day,
+  plantings: readonly Planting[],
+  bed: readonly Planting[],
+): readonly Planting[] {
+  const started = plantings.filter((planting) => movesIn(bed).lifeOf(planting).plantedOn <= day);
   return started.length ? started.filter((planting) => !isFinishedBy(planting, day)) : plantings;
 }

@@ -51,6 +51,13 @@ test('a finished planting is given a late harvest from the journal, which is the
   await expect(gardener.button('Duplicate')).toBeVisible();
 });
 
+test('one planting of a journal line is deleted alone', async ({ gardener }) => {
+  await gardener.open('/journal', { plantings: [lettuce(20, 50), lettuce(60, 50), lettuce(100, 50)] });
+  await gardener.press(/^Lettuce × 3/, /60 cm from the left/, 'Delete');
+  await gardener.dialog().getByRole('button', { name: 'Delete' }).tap();
+  await expect(gardener.button('Lettuce × 2, Planted · Kitchen bed')).toBeVisible();
+});
+
 test('the scrubber goes back to before the first planting, and leaves the draft alone', async ({
   gardener,
   page,

@@ -12,6 +12,7 @@ import { removeSelection } from '@/services/plan/commands/remove';
 import { straighten } from '@/services/plan/commands/reshape';
 import { selectAlike } from '@/services/plan/commands/select';
 import { isSelectionOnePlant, isSelectionSaved, misfitsOf } from '@/services/plan/selectors';
+import { movesIn } from '@/services/rules/moves';
 import { spanAround } from '@/services/rules/span';
 
 export function MoreSheet() {
@@ -20,6 +21,7 @@ export function MoreSheet() {
   const { name, plant, selected, hasOnlyAreas } = useSelection();
   const isOnePlant = usePlan(isSelectionOnePlant);
   const areOnPanel = usePlan((state) => isSelectionSaved(state) && !misfitsOf(state).length);
+  const { lifeOf } = usePlan(({ draft }) => movesIn(draft.plantings));
   const harvest = useHarvestSelection();
   function showPlant() {
     run(closeSheet);
@@ -30,7 +32,7 @@ export function MoreSheet() {
       <Row
         icon="calendar-edit"
         title={t('dates.edit.title')}
-        detail={span(spanAround(selected))}
+        detail={span(spanAround(selected.map(lifeOf)))}
         onPress={() => run(openSheet({ name: 'dates' }))}
       />
       {!areOnPanel && isOnePlant && (

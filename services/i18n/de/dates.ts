@@ -13,6 +13,7 @@ export const dates: Translation['dates'] = {
     hint: 'Der Platz ist ab diesem Tag frei. Ernten und Verlauf bleiben erhalten.',
   },
   endsEarly: 'Das Ende kann nicht vor dem Beginn am {{day}} liegen.',
+  moveOutside: 'Das Umpflanzen am {{day}} läge außerhalb dieses Zeitraums.',
   harvestOutside: 'Die Ernte vom {{day}} läge außerhalb dieses Zeitraums.',
   clash: 'Der Platz ist zu dieser Zeit belegt: {{name}} ({{span}}).',
   previousYear: 'Voriges Jahr',

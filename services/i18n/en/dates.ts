@@ -8,6 +8,7 @@ export const dates = {
   edit: { title: 'Change dates', hint: 'The spot is free for the next crop from the end date on.' },
   finish: { title: 'Finish', hint: 'This frees the spot from that day on. Harvests and history are kept.' },
   endsEarly: 'The end cannot be before the start, {{day}}.',
+  moveOutside: 'The move of {{day}} would fall outside these dates.',
   harvestOutside: 'The harvest of {{day}} would fall outside these dates.',
   clash: 'The spot is taken at that time by {{name}} ({{span}}).',
   previousYear: 'Previous year',

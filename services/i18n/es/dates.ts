@@ -13,6 +13,7 @@ export const dates: Translation['dates'] = {
     hint: 'El sitio queda libre desde ese día. Se conservan las cosechas y el historial.',
   },
   endsEarly: 'El fin no puede ser anterior al inicio, el {{day}}.',
+  moveOutside: 'El cambio de sitio del {{day}} quedaría fuera de estas fechas.',
   harvestOutside: 'La cosecha del {{day}} quedaría fuera de estas fechas.',
   clash: 'En esas fechas el sitio está ocupado: {{name}} ({{span}}).',
   previousYear: 'Año anterior',

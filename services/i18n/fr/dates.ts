@@ -16,6 +16,7 @@ export const dates: Translation['dates'] = {
     hint: 'La place se libère dès ce jour. Les récoltes et l’historique sont conservés.',
   },
   endsEarly: 'La fin ne peut pas précéder le début, le {{day}}.',
+  moveOutside: 'Le déplacement du {{day}} tomberait hors de ces dates.',
   harvestOutside: 'La récolte du {{day}} tomberait hors de ces dates.',
   clash: 'La place est alors occupée : {{name}} ({{span}}).',
   previousYear: 'Année précédente',

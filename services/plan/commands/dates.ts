@@ -17,7 +17,9 @@ export type DatesPurpose = 'edit' | 'finish';
 export function redatedSelection(state: PlanState, dates: Partial<Span>, purpose: DatesPurpose): Planting[] {
   const selected = selectedOf(state);
   return redate(
-    purpose === 'finish' && dates.finishedOn ? toFinishOn(dates.finishedOn, selected) : selected,
+    purpose === 'finish' && dates.finishedOn
+      ? toFinishOn(dates.finishedOn, selected, state.draft.plantings)
+      : selected,
     dates,
     state.draft.plantings,
   );
@@ -38,12 +40,13 @@ export const viewAsOf =
   (asOf: Day | null): Command =>
   () => ({ asOf, tool: SELECT_TOOL });
 
-/** Selects plantings. If they are finished, the planting date goes back to a day that shows them. */
+/** Selects plantings. If all are finished, the planting date goes back to a day that shows them. */
 export const showPlantings =
   (plantings: readonly Planting[]): Command =>
   (state) => {
     const gone = plantings.filter((planting) => isFinishedBy(planting, plantingDateOf(state)));
     const lastDays = gone.flatMap(({ finishedOn }) => (finishedOn ? addDays(finishedOn, -1) : []));
-    const chosenDate = lastDays.length ? lastDays.reduce(earlierOf) : state.chosenDate;
+    const chosenDate =
+      lastDays.length && gone.length === plantings.length ? lastDays.reduce(earlierOf) : state.chosenDate;
     return { chosenDate, selection: idsOf(plantings), tool: SELECT_TOOL, asOf: null };
   };

@@ -1,3 +1,4 @@
+import { savePlan } from '@/services/garden/plans';
 import { putPlantings } from '@/services/garden/plantings';
 import { duplicate } from '@/services/plan/commands/duplicate';
 import { nudge } from '@/services/plan/commands/move';
@@ -7,7 +8,7 @@ import { pressKey } from '@/services/plan/keys';
 import { hasChanges } from '@/services/plan/selectors';
 
 import { openPlan } from '../../support/planDriver';
-import { lettuce, tomato } from '../../support/records';
+import { lettuce, TODAY, tomato } from '../../support/records';
 
 async function withLettuce() {
   const plan = await openPlan([lettuce(15, 15)]);
@@ -61,4 +62,15 @@ test('what is saved elsewhere joins the draft, and undo does not take it back', 
   expect(plan.plantings()).toHaveLength(3);
   plan.run(undo);
   expect([plan.plantings()[1], hasChanges(plan.state())]).toEqual([fromElsewhere, false]);
+});
+
+test('a draft that another tab drops is stored again, without edits of what was deleted there', async () => {
+  const plan = await withLettuce();
+  const [original] = plan.plantings();
+  plan.run(nudge('down', true));
+  plan.run(duplicate);
+  await plan.runtime.garden.apply(
+    savePlan({ id: 'bed', outline: null, changed: [], removedIds: [original.id] }, TODAY),
+  );
+  expect(plan.runtime.state().garden.drafts).toMatchObject([{ changed: [{ center: { x: 45, y: 25 } }] }]);
 });

@@ -53,6 +53,12 @@ test('straightening turns a group back as one body', async () => {
   expect(hasChanges(plan.state())).toBe(false);
 });
 
+test('a slanted pair that was turned is straightened back to where it was', async () => {
+  const plan = await openPlan([lettuce(60, 30), lettuce(120, 65)]);
+  [selectAll, rotateBy(15), straighten].forEach((command) => plan.run(command));
+  expect(hasChanges(plan.state())).toBe(false);
+});
+
 test('a level row stays level when it is straightened, however its pictures are turned', async () => {
   const plan = await openPlan([15, 45, 75, 105].map((x) => lettuce(x, 15, { rotationDeg: 15 })));
   const before = plan.centers();

@@ -185,6 +185,13 @@ describe('an established planting that changes place', () => {
     expect(possiblyMoved(plan.state())).toHaveLength(1);
   });
 
+  test('is asked about even if it is finished in the same Save', async () => {
+    const plan = await openPlan([thyme(30)]);
+    plan.drag([30, 50], [150, 50]);
+    plan.run(setDates({ finishedOn: TODAY }, 'finish'));
+    expect(possiblyMoved(plan.state())).toHaveLength(1);
+  });
+
   test('keeps dates that are changed elsewhere before it is saved', async () => {
     const planting = thyme(30);
     const plan = await openPlan([planting]);
