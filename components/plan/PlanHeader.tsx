@@ -6,7 +6,8 @@ import { Header } from '@/components/ui/Header';
 import { useFormat } from '@/contexts/format';
 import { usePlan } from '@/hooks/usePlan';
 import { useSavePlan } from '@/hooks/useSavePlan';
-import { canSave, shownOutlineOf } from '@/services/plan/selectors';
+import { canSave } from '@/services/plan/misfits';
+import { shownOutlineOf } from '@/services/plan/selectors';
 
 function SaveButton() {
   const { t } = useFormat();

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
+import { canSave } from './misfits';
 import { harvestsAtRisk, recordMoves, type Relocation } from './saveQuestions';
 import { visibleBox } from '../canvas/camera';
 import { createCanvas, openView, previewOf, type Canvas } from '../canvas/canvas';
@@ -17,7 +18,7 @@ import { applyChange, tidyState } from './applyChange';
 import { paste } from './commands/duplicate';
 import { changesBetween, withChanges } from './draft';
 import type { Preview } from './preview';
-import { canSave, changesOf, hasChanges, selectedOf, shownOutlineOf } from './selectors';
+import { changesOf, hasChanges, selectedOf, shownOutlineOf } from './selectors';
 import { NO_SELECTION, SELECT_TOOL, type Command, type Notice, type PlanState } from './state';
 import { rebase, savedPlanOf, surroundingsOf } from './surroundings';
 import { commandForDrop, commandForTap, dragFrom } from './touches';

@@ -6,7 +6,8 @@ import type { Day } from '../measures/day';
 import type { Planting } from '../model/planting';
 import type { Misfit } from '../rules/fit';
 import { repeatPreviewOf } from './commands/repeat';
-import { misfitsOf, selectedOf, shownDayOf, shownOf } from './selectors';
+import { misfitsOf } from './misfits';
+import { selectedOf, shownDayOf, shownOf } from './selectors';
 import type { PlanState, Selection } from './state';
 
 type Plantings = readonly Planting[];

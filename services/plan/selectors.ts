@@ -3,7 +3,7 @@ import memoizeOne from 'memoize-one';
 import { relocationsFrom } from './relocation';
 import type { Catalogue } from '../catalogue/catalogue';
 import { byId, idsOf, sortBy, unique } from '../collections';
-import { changesBetween, isEmpty, sameDates, samePlanting, type Draft, type DraftChanges } from './draft';
+import { changesBetween, isEmpty, sameDates, type Draft, type DraftChanges } from './draft';
 import type { Origin } from './edits';
 import type { PlanState, Selection } from './state';
 import type { Polygon } from '../geometry/polygon';
@@ -11,9 +11,8 @@ import type { Day } from '../measures/day';
 import { earlierOutlineOn } from '../model/bed';
 import type { Plant } from '../model/plant';
 import type { Planting } from '../model/planting';
-import { findMisfits } from '../rules/fit';
 import { createGround, groundFrom, groundWithout, type Ground } from '../rules/ground';
-import { localRule, type LocalRule } from '../rules/localRule';
+import type { LocalRule } from '../rules/localRule';
 import { holdsGroundOn, isFinishedBy } from '../rules/span';
 
 // Each selector returns the same object until its inputs change, so components can subscribe to it directly.
@@ -107,28 +106,3 @@ export function findingsOf<Inputs extends unknown[], Finding>(
   );
   return (state) => apply(ruleFor(...inputsOf(state)), state.draft, judgedOf(state));
 }
-
-export const misfitsOf = findingsOf(
-  ({ saved, bed, today, draft }) => [saved, bed, today, draft.outline],
-  (saved, bed, today, _outline) => {
-    const outlines = [bed, ...(bed.earlierOutlines ?? [])].map(({ vertices }) => vertices);
-    const formerOutlines = (planting: Planting) => (isFinishedBy(planting, today) ? outlines : []);
-    // Untouched history is never at fault by itself, or reshaping would be blocked by crops that are long gone.
-    const history = byId(saved.plantings.filter((planting) => isFinishedBy(planting, today)));
-    const isHistory = (planting: Planting) => samePlanting(planting, history.get(planting.id));
-    const follows = (a: Planting, b: Planting) =>
-      isFinishedBy(b, today) && relocationsFrom(saved, today).mayBeMoved(a);
-    return localRule(0, (planting, ground) =>
-      findMisfits(ground, [planting], formerOutlines).flatMap((misfit) => {
-        const overlapped = misfit.overlapped.filter(
-          (other) => !follows(planting, other) && !follows(other, planting),
-        );
-        const isAtFault =
-          (misfit.crossesEdge || overlapped.length > 0) && ![planting, ...overlapped].every(isHistory);
-        return isAtFault ? { ...misfit, overlapped } : [];
-      }),
-    );
-  },
-);
-
-export const canSave = (state: PlanState): boolean => hasChanges(state) && !misfitsOf(state).length;

@@ -3,8 +3,9 @@ import { openView, previewOf } from '@/services/canvas/canvas';
 import { idsOf } from '@/services/collections';
 import { select } from '@/services/plan/commands/select';
 import { handlesOf } from '@/services/plan/handles';
+import { misfitsOf } from '@/services/plan/misfits';
 import { createPlanEditor } from '@/services/plan/planEditor';
-import { groundOf, misfitsOf, selectedOf } from '@/services/plan/selectors';
+import { groundOf, selectedOf } from '@/services/plan/selectors';
 
 import { aBed } from './records';
 import { launch, testServices } from './services';

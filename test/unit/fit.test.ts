@@ -3,7 +3,7 @@ import { drawPlantings } from '@/services/drawing/plants';
 import { boxAround } from '@/services/geometry/box';
 import { resizeTo, rotateBy, setOutline } from '@/services/plan/commands/reshape';
 import { misfitText } from '@/services/plan/describe';
-import { canSave } from '@/services/plan/selectors';
+import { canSave } from '@/services/plan/misfits';
 import { countInArea } from '@/services/rules/count';
 
 import { formatFor } from '../support/format';

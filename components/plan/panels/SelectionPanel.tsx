@@ -9,7 +9,7 @@ import { openSheet } from '@/services/plan/commands/modes';
 import { rotateBy } from '@/services/plan/commands/reshape';
 import { clearSelection } from '@/services/plan/commands/select';
 import { selectionSummary } from '@/services/plan/describe';
-import { misfitsOf } from '@/services/plan/selectors';
+import { misfitsOf } from '@/services/plan/misfits';
 
 import { PanelHeading } from './PanelHeading';
 import { Action, SelectionActions } from './SelectionActions';

@@ -11,7 +11,8 @@ import { closeSheet, openSheet } from '@/services/plan/commands/modes';
 import { removeSelection } from '@/services/plan/commands/remove';
 import { straighten } from '@/services/plan/commands/reshape';
 import { selectAlike } from '@/services/plan/commands/select';
-import { isSelectionOnePlant, isSelectionSaved, misfitsOf } from '@/services/plan/selectors';
+import { misfitsOf } from '@/services/plan/misfits';
+import { isSelectionOnePlant, isSelectionSaved } from '@/services/plan/selectors';
 import { movesIn } from '@/services/rules/moves';
 import { spanAround } from '@/services/rules/span';
 

@@ -10,8 +10,8 @@ import { usePlan, useSelection } from '@/hooks/usePlan';
 import { useSavePlan } from '@/hooks/useSavePlan';
 import { giveUpHarvests, harvestsOfSelection, removeWithHarvests } from '@/services/plan/commands/remove';
 import { nameOf } from '@/services/plan/describe';
+import { canSave } from '@/services/plan/misfits';
 import { clashIf, harvestsAtRisk, possiblyMoved } from '@/services/plan/saveQuestions';
-import { canSave } from '@/services/plan/selectors';
 
 export function DeleteSelectionDialog() {
   const { run } = usePlanEditor();

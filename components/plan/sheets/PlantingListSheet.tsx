@@ -15,7 +15,8 @@ import type { Planting } from '@/services/model/planting';
 import { openSheet } from '@/services/plan/commands/modes';
 import { pickFromList } from '@/services/plan/commands/select';
 import { nameOf, positionText } from '@/services/plan/describe';
-import { misfitsOf, shownOf } from '@/services/plan/selectors';
+import { misfitsOf } from '@/services/plan/misfits';
+import { shownOf } from '@/services/plan/selectors';
 
 export function PlantingListSheet() {
   const format = useFormat();

@@ -8,7 +8,8 @@ import { findCopySpot } from '../../placement/duplicate';
 import { nearestFit } from '../../placement/nearestFit';
 import { boundsOf, pivotOf } from '../../rules/footprint';
 import { moveAll, copyAll } from '../edits';
-import { groundOf, misfitsOf, originOf } from '../selectors';
+import { misfitsOf } from '../misfits';
+import { groundOf, originOf } from '../selectors';
 import { SELECT_TOOL, type Change, type Command, type PlanState } from '../state';
 import { onSelection, put } from './put';
 

@@ -5,7 +5,8 @@ import { nearestFit } from '../../placement/nearestFit';
 import { groundWith } from '../../rules/ground';
 import { withPlantings } from '../draft';
 import { moveAll } from '../edits';
-import { changesOf, groundOf, groundUnder, misfitsOf, selectedOf, shownOf } from '../selectors';
+import { misfitsOf } from '../misfits';
+import { changesOf, groundOf, groundUnder, selectedOf, shownOf } from '../selectors';
 import type { Command, PlanState } from '../state';
 
 /** A search that finds nothing has been through the whole bed. After a few, the bed is taken to be full. */

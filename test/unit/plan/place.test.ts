@@ -1,6 +1,6 @@
 import { arm, placeAnywhere } from '@/services/plan/commands/place';
 import { undo } from '@/services/plan/commands/undo';
-import { canSave } from '@/services/plan/selectors';
+import { canSave } from '@/services/plan/misfits';
 import { sizeOf } from '@/services/rules/footprint';
 
 import { openPlan } from '../../support/planDriver';

@@ -2,7 +2,8 @@ import { rotate } from '@/services/geometry/angle';
 import { rotateBy, straighten } from '@/services/plan/commands/reshape';
 import { selectAll } from '@/services/plan/commands/select';
 import { undo } from '@/services/plan/commands/undo';
-import { canSave, hasChanges } from '@/services/plan/selectors';
+import { canSave } from '@/services/plan/misfits';
+import { hasChanges } from '@/services/plan/selectors';
 import { footprintOf, sizeOf } from '@/services/rules/footprint';
 
 import { openPlan } from '../../support/planDriver';

@@ -9,8 +9,9 @@ import { removeSelection, removeWithHarvests } from '@/services/plan/commands/re
 import { selectAll } from '@/services/plan/commands/select';
 import { undo } from '@/services/plan/commands/undo';
 import { misfitText } from '@/services/plan/describe';
+import { canSave } from '@/services/plan/misfits';
 import { clashIf, possiblyMoved } from '@/services/plan/saveQuestions';
-import { canSave, shownOf, shownOutlineOf } from '@/services/plan/selectors';
+import { shownOf, shownOutlineOf } from '@/services/plan/selectors';
 import { journalOf } from '@/services/rules/journal';
 
 import { formatFor } from '../../support/format';
