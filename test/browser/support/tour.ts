@@ -74,7 +74,10 @@ const WALKS = {
     await choose(shape.type.U);
     await look('shape');
     await look('side', like(shape.side));
-    await look('leave question', common.apply, common.back);
+    await press(common.apply, common.back);
+    // The question comes a moment after Back, and has a Save of its own.
+    await page.getByRole('dialog').waitFor();
+    await look('leave question');
     await look('empty plan', common.save);
     await look('empty list', plan.list.title);
   },
